@@ -67,6 +67,7 @@ export const noteSchema = z.enum([
   'noRestaurant',
   'noLunch',
   'noCafe',
+  'lateStart',
   'fillerFirst',
   'littleToChange',
   'hoursUnconfirmed',
