@@ -1,0 +1,3 @@
+import type { StarterPlace } from '../../../model/catalogue';
+
+export const capitalStarterPlaces: StarterPlace[] = [];
