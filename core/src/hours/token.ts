@@ -1,0 +1,53 @@
+import type { Festival } from './calendar';
+import type { DaySet, FestivalPart } from './day-set';
+
+/** Minutes from midnight, or a time that moves with the month. */
+export type Moment = number | 'sunrise' | 'sunset';
+
+export interface Range {
+  from: Moment;
+  to: Moment;
+}
+
+export type Mark = 'line' | 'list' | 'slash' | 'note' | '(' | ')' | '[' | ']';
+
+export type Keyword =
+  | 'always'
+  | 'break'
+  | 'lunch'
+  | 'entry'
+  | 'until'
+  | 'lodging'
+  | 'closed'
+  | 'neverClosed'
+  | 'open'
+  | 'none'
+  | 'except'
+  | 'excluding'
+  | 'if'
+  | 'nextDay'
+  | 'nextWorkingDay'
+  | 'sometimes'
+  | 'varies'
+  | 'weekly';
+
+export type Token =
+  | { kind: Mark | Keyword }
+  | { kind: 'word'; text: string }
+  | { kind: 'clock'; at: number }
+  | { kind: 'range'; range: Range }
+  | { kind: 'beforeClosing'; minutes: number }
+  | { kind: 'when'; set: DaySet }
+  | { kind: 'weeks'; weeks: number[] }
+  | { kind: 'festival'; festival: Festival; part: FestivalPart }
+  | { kind: 'festivalPart'; part: NonNullable<FestivalPart> };
+
+/** A pattern with no capturing groups, and the tokens that its text stands for. */
+export type Lexeme = [pattern: string, read: (text: string) => Token[]];
+
+export function isA(token: Token | undefined, ...kinds: Token['kind'][]): boolean {
+  return token !== undefined && kinds.includes(token.kind);
+}
+
+export const setsOf = (tokens: Token[]): DaySet[] =>
+  tokens.flatMap((token) => (token.kind === 'when' ? [token.set] : []));

@@ -1,0 +1,62 @@
+import { endOfBracketedDays } from './phrases';
+import { isA, type Token } from './token';
+
+const isTime = (token: Token | undefined): boolean => isA(token, 'range', 'clock');
+
+/** `15:00~17:00(평일)` becomes `평일 15:00~17:00`, and `준비시간(평일)` loses its brackets. */
+function unbracketDays(tokens: Token[]): Token[] {
+  const ordered: Token[] = [];
+  for (let i = 0; i < tokens.length; i++) {
+    const end = endOfBracketedDays(tokens, i);
+    if (end < 0) {
+      ordered.push(...tokens.slice(i, i + 1));
+      continue;
+    }
+    const follows = isTime(tokens[i - 1]) && !isTime(tokens[end]);
+    ordered.splice(ordered.length - Number(follows), 0, ...tokens.slice(i + 1, end - 1));
+    i = end - 1;
+  }
+  return ordered;
+}
+
+/** Where the list of times of one kind that ends before `end` begins. */
+function startOfTimes(tokens: Token[], end: number, kind: 'range' | 'clock'): number {
+  let start = end;
+  if (isA(tokens[start - 1], kind)) start--;
+  while (kind === 'clock' && start < end && isA(tokens[start - 1], 'list', 'slash') && isA(tokens[start - 2], kind))
+    start -= 2;
+  return start;
+}
+
+/** `20:30 라스트오더` becomes `라스트오더 20:30`, and likewise for breaks and closing times. */
+function putRolesFirst(tokens: Token[]): Token[] {
+  const ordered: Token[] = [];
+  tokens.forEach((token, i) => {
+    let start = ordered.length;
+    if (isA(token, 'entry', 'until')) {
+      const bound = isA(ordered[startOfTimes(ordered, start, 'clock') - 1], 'entry');
+      if (!bound) start = startOfTimes(ordered, start, 'clock');
+    } else if (isA(token, 'break', 'lunch', 'closed')) {
+      const next = tokens.slice(i + 1, i + 6).find((later) => !isA(later, 'when', 'list', '('));
+      const leadsTimes = isA(next, 'range', 'none') && token.kind !== 'closed';
+      const followsOnlyRange = !ordered.slice(0, -1).some((earlier) => earlier.kind === 'range');
+      if (!leadsTimes && (token.kind === 'closed' || !followsOnlyRange)) start = startOfTimes(ordered, start, 'range');
+    }
+    const moved = start < ordered.length && token.kind === 'closed';
+    ordered.splice(start, 0, moved ? { kind: 'break' } : token);
+  });
+  return ordered;
+}
+
+/** `17:00까지 입장`: only the entry says what the time is. */
+function dropSpareWords(tokens: Token[]): Token[] {
+  const kept = tokens.filter((token) => !isA(token, 'open', 'weekly', 'nextDay', 'sometimes'));
+  return kept.filter(
+    (token, i) => !(token.kind === 'until' && (isA(kept[i + 1], 'entry') || isA(kept[i - 1], 'entry'))),
+  );
+}
+
+/** Brings hours into one order, in which days and roles come before the times that they describe. */
+export function inReadingOrder(tokens: Token[]): Token[] {
+  return putRolesFirst(unbracketDays(dropSpareWords(tokens)));
+}
