@@ -31,8 +31,8 @@ export const chungcheongSpots: FanSpot[] = [
     cityId: 'chungju',
     names: { en: 'Binaeseom Island', ko: '비내섬' },
     note: {
-      en: "The reed field of Se-ri's picnic with the soldiers.",
-      ko: '세리가 부대원들과 소풍을 간 갈대밭입니다.',
+      en: 'The reed field where Se-ri sings for the soldiers.',
+      ko: '세리가 부대원들 앞에서 노래한 억새밭입니다.',
     },
     lat: 37.10322,
     lng: 127.814339,

@@ -306,10 +306,7 @@ export const gyeongsangSpots: FanSpot[] = [
     titleId: 'red-velvet',
     cityId: 'namhae',
     names: { en: 'Namhae German Village', ko: '남해 독일마을' },
-    note: {
-      en: 'Red Velvet visited this hillside village on a trip.',
-      ko: '레드벨벳이 여행 중에 찾은 언덕 마을입니다.',
-    },
+    note: { en: 'Red Velvet visited this hillside village.', ko: '레드벨벳이 찾은 언덕 마을입니다.' },
     lat: 34.800047,
     lng: 128.03834,
     address: '경상남도 남해군 독일로 89-7',
@@ -396,10 +393,7 @@ export const gyeongsangSpots: FanSpot[] = [
     titleId: 'secret-sunshine',
     cityId: 'miryang',
     names: { en: 'Miryang Station', ko: '밀양역' },
-    note: {
-      en: 'Shin-ae sings with the church group in front of this station.',
-      ko: '신애가 교인들과 함께 노래하던 역입니다.',
-    },
+    note: { en: 'Shin-ae sings with the church group at this station.', ko: '신애가 교인들과 함께 노래하던 역입니다.' },
     lat: 35.47456,
     lng: 128.771186,
     address: '경상남도 밀양시 중앙로 62',

@@ -7,8 +7,8 @@ export const jejuSpots: FanSpot[] = [
     cityId: 'jeju',
     names: { en: 'Hamdeok Beach', ko: '함덕해수욕장' },
     note: {
-      en: 'SEVENTEEN members came to this beach while filming a travel show.',
-      ko: '세븐틴 멤버들이 여행 예능을 찍으며 들른 해변입니다.',
+      en: 'SEVENTEEN members came to this beach while filming a show.',
+      ko: '세븐틴 멤버들이 방송을 찍으며 들른 해변입니다.',
     },
     lat: 33.5439,
     lng: 126.668357,
@@ -99,7 +99,10 @@ export const jejuSpots: FanSpot[] = [
     titleId: 'our-blues',
     cityId: 'jeju',
     names: { en: 'Geumneung Port', ko: '금능포구' },
-    note: { en: "The harbour of the drama's fishing village.", ko: '드라마 속 어촌 마을로 나온 포구입니다.' },
+    note: {
+      en: "Many of the drama's scenes are set at this fishing harbour.",
+      ko: '드라마 속 여러 장면의 배경이 된 포구입니다.',
+    },
     lat: 33.39023,
     lng: 126.235109,
     address: '제주특별자치도 제주시 한림읍 금능리',

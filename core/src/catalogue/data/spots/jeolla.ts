@@ -94,8 +94,8 @@ export const jeollaSpots: FanSpot[] = [
     cityId: 'gwangju',
     names: { en: 'Chungjang-ro K-pop Star Street', ko: '충장로 케이팝 스타의 거리' },
     note: {
-      en: "This street in j-hope's home city has the Hope World sculpture.",
-      ko: '제이홉의 고향 광주의 거리로, 홉 월드 조형물이 있습니다.',
+      en: 'j-hope posed on a BTS-themed bench on this street in his home city.',
+      ko: '제이홉이 고향 광주에서 방탄소년단 테마 벤치에 들러 사진을 남긴 거리입니다.',
     },
     lat: 35.147618,
     lng: 126.917239,
@@ -157,8 +157,8 @@ export const jeollaSpots: FanSpot[] = [
     cityId: 'wanju',
     names: { en: 'Oseongje Reservoir', ko: '오성제 저수지' },
     note: {
-      en: 'Fans pose by the lone pine on the embankment, as BTS did for the photo book.',
-      ko: '화보 촬영지로, 팬들이 둑 위의 소나무 옆에서 사진을 찍습니다.',
+      en: 'BTS shot the photo book at this reservoir, where fans pose by the lone pine.',
+      ko: '방탄소년단이 화보를 찍은 저수지로, 팬들이 둑 위의 소나무 옆에서 사진을 찍습니다.',
     },
     lat: 35.903917,
     lng: 127.239779,
@@ -224,8 +224,8 @@ export const jeollaSpots: FanSpot[] = [
     cityId: 'buan',
     names: { en: 'Saemangeum Exhibition Center', ko: '새만금홍보관' },
     note: {
-      en: 'This centre has a BTS photo zone, since "Save ME" was shot on the reclaimed land nearby.',
-      ko: "인근 간척지에서 'Save ME' 뮤직비디오를 찍어 방탄소년단 포토존이 마련된 곳입니다.",
+      en: 'A monument outside this centre marks the "Save ME" video, shot on the reclaimed land nearby.',
+      ko: "인근 간척지에서 찍은 'Save ME' 뮤직비디오의 기념물이 건물 밖에 있습니다.",
     },
     lat: 35.696676,
     lng: 126.558995,
@@ -248,8 +248,8 @@ export const jeollaSpots: FanSpot[] = [
     cityId: 'namwon',
     names: { en: 'Gwanghalluwon Garden', ko: '광한루원' },
     note: {
-      en: 'This garden plays the palace grounds where we meet Yi San and Deok-im.',
-      ko: '이산과 덕임이 등장하는 궁궐 정원으로 나온 곳입니다.',
+      en: 'Yi San and Deok-im are introduced to each other in this garden in episode 3.',
+      ko: '3화에서 이산과 덕임이 서로 소개받은 정원입니다.',
     },
     lat: 35.403321,
     lng: 127.379445,
