@@ -1,0 +1,87 @@
+/** A title's surroundings: its fan spots and every filler in reach, best first. None of it depends on the date. */
+import { spotsOf, terminalOf } from '../../catalogue';
+import { distanceM, travelMinutes } from '../../geo';
+import type { FanSpot, Title } from '../../model/catalogue';
+import type { Point } from '../../model/common';
+import type { StopPlace } from '../../model/course';
+import type { PlaceKind } from '../../model/place';
+import { FILLER_REACH_M } from '../rules';
+import type { Filler, PlaceIndex } from './place-index';
+import { isSpotItself } from './same-place';
+import { spotStopPlace } from './stop-place';
+
+export interface Candidate extends Filler {
+  /** Bit `i` is set when fan spot `i` is within reach. */
+  nearSpots: number;
+}
+
+export interface Area {
+  /** Most important first. */
+  spots: StopPlace[];
+  terminal: Point;
+  candidates: Record<PlaceKind, Candidate[]>;
+}
+
+/** Each better place by the same spot or road pushes a candidate back this far, which spreads the front of the list. */
+const CROWDING_MIN = 2;
+
+interface Scored extends Candidate {
+  /** The fan spot that it is beside, or the pair that it lies between, as bits. */
+  anchor: number;
+  score: number;
+}
+
+/** Scores a filler by its price and the least travel that it adds: beside one spot, or on the way between two. */
+function score(filler: Filler, metres: number[], spotLegs: number[][]): Scored {
+  const minutes = metres.map(travelMinutes);
+  let nearSpots = 0;
+  let anchor = 0;
+  let added = Infinity;
+  for (let a = 0; a < minutes.length; a++) {
+    if (metres[a]! <= FILLER_REACH_M) nearSpots |= 1 << a;
+    for (let b = 0; b <= a; b++) {
+      const detour = a === b ? minutes[a]! : minutes[a]! + minutes[b]! - spotLegs[a]![b]!;
+      if (detour >= added) continue;
+      added = detour;
+      anchor = (1 << a) | (1 << b);
+    }
+  }
+  return { place: filler.place, price: filler.price, nearSpots, anchor, score: added + filler.price };
+}
+
+function rank(scored: Scored[]): Candidate[] {
+  scored.sort((a, b) => a.score - b.score || (a.place.contentId < b.place.contentId ? -1 : 1));
+  const crowd = new Map<number, number>();
+  for (const candidate of scored) {
+    const ahead = crowd.get(candidate.anchor) ?? 0;
+    crowd.set(candidate.anchor, ahead + 1);
+    candidate.score += ahead * CROWDING_MIN;
+  }
+  return scored.sort((a, b) => a.score - b.score);
+}
+
+export function surveyArea(spots: FanSpot[], terminal: Point, index: PlaceIndex): Area {
+  const spotLegs = spots.map((a) => spots.map((b) => travelMinutes(distanceM(a, b))));
+  const inReach = new Set(spots.flatMap((spot) => index.within(spot, FILLER_REACH_M).map(({ filler }) => filler)));
+  const scored: Record<PlaceKind, Scored[]> = { sight: [], restaurant: [], cafe: [] };
+  for (const filler of inReach) {
+    const metres = spots.map((spot) => distanceM(spot, filler.place));
+    if (spots.some((spot, at) => isSpotItself(filler.place, spot, metres[at]!))) continue;
+    scored[filler.place.kind].push(score(filler, metres, spotLegs));
+  }
+  return {
+    spots: spots.map((spot) => spotStopPlace(spot, index.spotPhotos(spot))),
+    terminal,
+    candidates: { sight: rank(scored.sight), restaurant: rank(scored.restaurant), cafe: rank(scored.cafe) },
+  };
+}
+
+const surveyed = new WeakMap<PlaceIndex, Map<Title, Area>>();
+
+/** A title's area, surveyed when it is first asked for and kept as long as the index is. */
+export function areaOf(title: Title, index: PlaceIndex): Area {
+  const areas = surveyed.get(index) ?? new Map<Title, Area>();
+  const area = areas.get(title) ?? surveyArea(spotsOf(title), terminalOf(title), index);
+  surveyed.set(index, areas.set(title, area));
+  return area;
+}

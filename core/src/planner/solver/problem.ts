@@ -1,0 +1,69 @@
+/** The routing problem of one day: the visits to choose from and the minutes between them. */
+import { distanceM, travelMinutes } from '../../geo';
+import type { StopPlace } from '../../model/course';
+import { clip, visitWindows } from '../opening';
+import { DINNER, LAST_END, LUNCH, STAY_MIN, isCafe, isRestaurant, type Window } from '../rules';
+import { ONE, spotQuota, type Quota, type Slot } from './quota';
+
+/** One way to stop at a place. A restaurant has two: as lunch and as dinner. */
+export interface Visit {
+  place: StopPlace;
+  /** Null for a fan spot that is neither a restaurant nor a cafe. */
+  slot: Slot | null;
+  /** Its position among the title's fan spots; null for a filler. */
+  spot: number | null;
+  /** The fan spots, as bits, of which a day must hold one to include this visit. */
+  nearSpots: number;
+  takes: Quota;
+  stayMin: number;
+  /** Never empty. */
+  windows: Window[];
+  price: number;
+}
+
+export interface Problem {
+  start: number;
+  visits: Visit[];
+  /** For each visit, the first visit to the same place. */
+  placeOf: number[];
+  /** `travel[a][b]` is the minutes between two visits, either way. */
+  travel: number[][];
+}
+
+type Terms = Pick<Visit, 'spot' | 'nearSpots' | 'price'>;
+
+const MEALS = { lunch: LUNCH, dinner: DINNER };
+
+function slotsOf(place: StopPlace): (Slot | null)[] {
+  if (isRestaurant(place)) return ['lunch', 'dinner'];
+  if (isCafe(place)) return ['cafe'];
+  return [place.kind === 'sight' ? 'sight' : null];
+}
+
+/** The visits that a place allows between `start` and the latest end of a day. None if it is shut. */
+export function visitsTo(place: StopPlace, date: string, start: number, { spot, nearSpots, price }: Terms): Visit[] {
+  const stayMin = STAY_MIN[place.kind];
+  const open = clip(visitWindows(place, date, stayMin), { from: start, to: LAST_END - stayMin });
+  return slotsOf(place)
+    .map((slot): Visit => {
+      const windows = slot === 'lunch' || slot === 'dinner' ? clip(open, MEALS[slot]) : open;
+      const takes = (slot === null ? 0 : ONE[slot]) + (spot === null ? 0 : spotQuota(spot));
+      return { place, slot, spot, nearSpots, takes, stayMin, windows, price };
+    })
+    .filter(({ windows }) => windows.length > 0);
+}
+
+export function spotVisits(spots: StopPlace[], date: string, start: number): Visit[] {
+  return spots.flatMap((place, spot) => visitsTo(place, date, start, { spot, nearSpots: 1 << spot, price: 0 }));
+}
+
+export function buildProblem(visits: Visit[], start: number): Problem {
+  const ids = visits.map(({ place }) => place.refId);
+  const travel = visits.map(() => new Array<number>(visits.length).fill(0));
+  for (let a = 0; a < visits.length; a++) {
+    for (let b = 0; b < a; b++) {
+      travel[a]![b] = travel[b]![a] = travelMinutes(distanceM(visits[a]!.place, visits[b]!.place));
+    }
+  }
+  return { start, visits, placeOf: ids.map((id) => ids.indexOf(id)), travel };
+}

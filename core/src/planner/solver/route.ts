@@ -1,0 +1,26 @@
+/** A solution: visits in order, with what they cost. */
+import { beginAt } from '../opening';
+import type { Problem } from './problem';
+import type { Recipe } from './recipe';
+
+export interface Route {
+  /** Positions in the problem's visits. */
+  order: number[];
+  /** Minutes of travel plus prices. Prices do not depend on the order, so the cheapest order is the shortest. */
+  cost: number;
+}
+
+/** The route through `order`, or null if a door is shut, a wait is too long or the day ends late. */
+export function followRoute({ visits, travel, start }: Problem, recipe: Recipe, order: number[]): Route | null {
+  let time = start;
+  let cost = recipe.price;
+  for (const [step, at] of order.entries()) {
+    const visit = visits[at]!;
+    const leg = step === 0 ? 0 : travel[order[step - 1]!]![at]!;
+    const begin = beginAt(visit.windows, time + leg);
+    if (begin === null) return null;
+    time = begin + visit.stayMin;
+    cost += leg + visit.price;
+  }
+  return time <= recipe.deadline ? { order, cost } : null;
+}
