@@ -579,19 +579,6 @@ export const centralStarterPlaces: StarterPlace[] = [
   },
   // Chungju
   {
-    contentId: '125983',
-    kind: 'sight',
-    name: '충주 탑평리 칠층석탑',
-    names: { en: 'Jungangtap Seven-storey Stone Pagoda' },
-    address: '충청북도 충주시 중앙탑면 탑평리 11',
-    lat: 37.015788,
-    lng: 127.866573,
-    hours: null,
-    restDays: null,
-    photoUrls: ['https://tong.visitkorea.or.kr/cms/resource/39/3561139_image2_1.JPG'],
-    photoLicence: null,
-  },
-  {
     contentId: '3535008',
     kind: 'sight',
     name: '탄금호 피크닉공원',
