@@ -10,7 +10,7 @@ export type Truth = number;
 export interface DaySet {
   /** Seasons and days combine ("summer weekends"); two sets on one axis are alternatives. */
   axis: 'season' | 'days';
-  form: 'weekly' | 'monthly' | 'holiday' | 'afterHoliday' | 'yearly' | 'namedSeason';
+  form: 'weekly' | 'monthly' | 'holiday' | 'afterHoliday' | 'yearly' | 'namedSeason' | 'otherwise';
   /** Roughly how many days of a year it holds. Where two rules meet, the smaller set's wins. */
   size: number;
   covers: (day: Day) => Truth;
@@ -23,6 +23,8 @@ export function anyCovers(sets: DaySet[], day: Day): Truth {
   for (const set of sets) truth = Math.max(truth, set.covers(day));
   return truth;
 }
+
+export const recurs = (set: DaySet): boolean => set.form === 'weekly' || set.form === 'monthly';
 
 export function weekdays(days: number[]): DaySet {
   return { axis: 'days', form: 'weekly', size: days.length * 52, covers: (day) => truthOf(days.includes(day.weekday)) };
@@ -52,6 +54,16 @@ export const AFTER_HOLIDAYS: DaySet = {
 };
 
 export const BEFORE_HOLIDAYS: DaySet = { ...AFTER_HOLIDAYS, covers: (day) => truthOf(dayAfter(day).holiday) };
+
+export const MONTH_ENDS: DaySet = {
+  axis: 'days',
+  form: 'monthly',
+  size: 12,
+  covers: (day) => truthOf(dayAfter(day).dayOfMonth === 1),
+};
+
+/** "Otherwise": every other rule is narrower. */
+export const OTHERWISE: DaySet = { axis: 'season', form: 'otherwise', size: Infinity, covers: () => YES };
 
 export const LAST_WEEK = -1;
 

@@ -1,12 +1,14 @@
 import { MINUTES_PER_DAY } from '../time';
 import type { Day } from './calendar';
 import { type DaySet, MAYBE, NO, type Truth, YES } from './day-set';
-import type { Block, Limit, Scope, Span } from './schedule';
+import type { Block, Limit, Schedule, Scope, Span } from './schedule';
 import type { Moment } from './token';
 
 /** By month, the latest sunrise and the earliest sunset on Korea's mainland and Jeju. */
 const SUNRISE = [470, 460, 430, 385, 345, 330, 345, 370, 390, 420, 450, 470];
 const SUNSET = [1030, 1060, 1095, 1120, 1145, 1170, 1160, 1125, 1080, 1040, 1020, 1020];
+/** The latest sunset of a month is at most this much after its earliest. */
+const SUNSET_SPREAD = 75;
 
 /** Of several last orders in one span, those this much before the latest are lunch's, on a day with no break. */
 const MEAL_GAP = 180;
@@ -57,7 +59,7 @@ function merged(spans: Span[]): Span[] {
 }
 
 function withoutBreak(spans: Span[], start: number, end: number): Span[] {
-  return [0, MINUTES_PER_DAY].reduce(
+  return [-MINUTES_PER_DAY, 0, MINUTES_PER_DAY].reduce(
     (left, shift) =>
       left
         .flatMap(({ from, to }) => [
@@ -69,9 +71,16 @@ function withoutBreak(spans: Span[], start: number, end: number): Span[] {
   );
 }
 
+/** A last entry before opening is after midnight, or an afternoon's `5시`. */
+function placeIn(span: Span, clock: number): number {
+  if (clock >= span.from) return clock;
+  const isAfternoon = span.to <= MINUTES_PER_DAY && clock >= 60 && clock < 9 * 60;
+  return clock + (isAfternoon ? MINUTES_PER_DAY / 2 : MINUTES_PER_DAY);
+}
+
 function withLastEntry(span: Span, times: number[], isLast: boolean): Span {
   const inside = times
-    .map((time) => (time < 0 ? (isLast ? span.to + time : Infinity) : time < span.from ? time + MINUTES_PER_DAY : time))
+    .map((time) => (time < 0 ? (isLast ? span.to + time : Infinity) : placeIn(span, time)))
     .filter((time) => time > span.from && time <= span.to);
   const latest = Math.max(...inside);
   const lastEntry = Math.min(...inside.filter((time) => time > latest - MEAL_GAP));
@@ -79,7 +88,12 @@ function withLastEntry(span: Span, times: number[], isLast: boolean): Span {
 }
 
 function spansOf(block: Block, day: Day): Span[] {
-  let spans = merged(block.ranges.map(({ from, to }) => ({ from: minutesOn(from, day), to: minutesOn(to, day) })));
+  let spans = merged(
+    block.ranges.map(({ from, to }) => ({
+      from: minutesOn(from, day) + (from === 'sunset' ? SUNSET_SPREAD : 0),
+      to: minutesOn(to, day),
+    })),
+  );
   if (block.limits.length === 0) return spans;
   const limits = (kind: Limit['kind']): { rule: Limit; truth: Truth }[] =>
     inForce(
@@ -119,13 +133,21 @@ function common(readings: Span[][]): Span[] | null {
 function facilityOn(blocks: Block[], day: Day): Span[] | null {
   const holding = inForce(blocks, day);
   if (holding.length === 0) return [];
-  if (holding.length === 1 && holding[0]?.truth === MAYBE) return null;
-  return common(holding.map(({ rule }) => spansOf(rule, day)));
+  // A vague season that stands beside other seasons takes the months that they leave.
+  const fillsYear = blocks.length > 1 && blocks.every(({ scope }) => scope.season.length > 0);
+  if (holding.length === 1 && holding[0]?.truth === MAYBE && !fillsYear) return null;
+  const readings = holding.map(({ rule }) => spansOf(rule, day));
+  const shifts = readings.flat().sort((a, b) => a.from - b.from);
+  const areShifts =
+    holding.every(({ truth }) => truth === YES) && shifts.every((span, i) => span.from >= (shifts[i - 1]?.to ?? 0));
+  return areShifts && shifts.length > 0 ? shifts : common(readings);
 }
 
-export function spansOn(facilities: Block[][], day: Day): Span[] | null {
+/** The place's own hours if it gives any, or else the hours in which all its facilities are open. */
+export function spansOn({ own, facilities }: Schedule, day: Day): Span[] | null {
+  const spans = own.length > 0 ? facilityOn(own, day) : undefined;
+  if (spans === null || spans?.length) return spans;
   const readings = facilities.map((blocks) => facilityOn(blocks, day));
-  if (readings.length <= 1) return readings[0] ?? null;
-  if (readings.every((spans) => spans?.length === 0)) return [];
-  return common(readings.map((spans) => spans ?? []));
+  if (readings.every((reading) => reading?.length === 0)) return spans ?? readings[0] ?? null;
+  return spans ? null : common(readings.map((reading) => reading ?? []));
 }

@@ -1,5 +1,6 @@
 import { MINUTES_PER_DAY } from '../time';
-import type { Block, Limit, Scope } from './schedule';
+import { type DaySet, perhaps } from './day-set';
+import type { Block, Limit, Schedule, Scope } from './schedule';
 import { type Heading, LODGING, type Statement } from './statements';
 import type { Range } from './token';
 
@@ -8,17 +9,29 @@ const ALL_DAY: Range = { from: 0, to: MINUTES_PER_DAY };
 /** A heading in force. A section outlasts its first times; any other heading ends at the next heading. */
 type OpenHeading = Heading & { isSection: boolean };
 
-interface Reading {
-  blocks: Block[];
-  headings: OpenHeading[];
-  /** The limit that the previous statement made, which a bare list of times continues. */
-  limit: { limit: Limit; hasOwnDays: boolean } | null;
-  /** Limits that reach beyond the block that they follow. */
-  shared: { limit: Limit; own: Partial<Scope>; after: Block | undefined; sure: boolean }[];
+/** A limit, and where it was written. */
+interface WrittenLimit {
+  limit: Limit;
+  statement: Statement;
+  after: Block | undefined;
 }
 
-function scopeOf(headings: Heading[]): Partial<Scope> {
-  const scope: Partial<Scope> = {};
+interface Reading {
+  blocks: Block[];
+  /** The innermost section that holds each block. */
+  sections: Map<Block, OpenHeading | undefined>;
+  headings: OpenHeading[];
+  limits: WrittenLimit[];
+  /** The limit that the previous statement made, which a bare list of times continues. */
+  previous: WrittenLimit | null;
+  /** The text gives its hours as entry times, so these open blocks and are no limits. */
+  opensByEntry: boolean;
+  closed: DaySet[];
+  garbled: boolean;
+}
+
+function scopeOf(headings: Heading[]): Scope {
+  const scope: Scope = { season: [], days: [] };
   for (const heading of headings) if (heading.axis !== 'facility') scope[heading.axis] = heading.sets;
   return scope;
 }
@@ -26,6 +39,8 @@ function scopeOf(headings: Heading[]): Partial<Scope> {
 const facilityOf = (headings: Heading[]): string =>
   headings.map((heading) => (heading.axis === 'facility' ? heading.name : '')).join('');
 const hasDays = (statement: Statement): boolean => statement.headings.some((heading) => heading.axis !== 'facility');
+const isNamed = (statement: Statement): boolean => facilityOf(statement.headings) !== '';
+const daysOf = ({ headings }: Statement): DaySet[] => Object.values(scopeOf(headings)).flat();
 const lastOf = <Item>(items: Item[]): Item | undefined => items[items.length - 1];
 const minutesOf = ({ from, to }: Range): [number, number] => [
   typeof from === 'number' ? from : 360,
@@ -50,115 +65,126 @@ function isOvernightStay(range: Range): boolean {
 }
 
 /** A new heading replaces the one on its axis, with all below that. */
-function nest(open: OpenHeading[], statement: Statement): OpenHeading[] {
-  if (statement.headings.length === 0) return open;
+function nest(open: OpenHeading[], { headings, sections, inBrackets }: Statement): OpenHeading[] {
+  if (headings.length === 0) return open;
   const last = lastOf(open);
-  let nested = last && !last.isSection && last.axis !== 'facility' && !statement.inBrackets ? open.slice(0, -1) : open;
-  statement.headings.forEach((heading, i) => {
-    const replaced = nested.findIndex((other) => other.axis === heading.axis);
-    const isSection = i < statement.sections || i < statement.headings.length - 1;
-    nested = [...(replaced < 0 ? nested : nested.slice(0, replaced)), { ...heading, isSection }];
-  });
-  return nested;
+  const kept = last && !last.isSection && last.axis !== 'facility' && !inBrackets ? open.slice(0, -1) : open;
+  const replaced = kept.findIndex((other) => headings.some((heading) => heading.axis === other.axis));
+  return [
+    ...(replaced < 0 ? kept : kept.slice(0, replaced)),
+    ...headings.map((heading, i) => ({ ...heading, isSection: i < sections || i < headings.length - 1 })),
+  ];
 }
 
 function addOpening(reading: Reading, statement: Statement, range: Range): void {
   const headings = nest(reading.headings, statement);
   if (!statement.inBrackets) reading.headings = headings;
-  reading.limit = null;
   const facility = isOvernightStay(range) ? LODGING : facilityOf(headings);
-  const block = lastOf(reading.blocks);
-  const continues = block?.facility === facility && statement.headings.length === 0;
-  if (continues && !block.ranges.some((other) => overlaps(other, range))) block.ranges.push(range);
-  else
-    reading.blocks.push({
-      facility,
-      scope: { season: [], days: [], ...scopeOf(headings) },
-      ranges: [range],
-      limits: [],
-    });
+  const last = lastOf(reading.blocks);
+  if (last?.facility === facility && !hasDays(statement) && !last.ranges.some((other) => overlaps(other, range))) {
+    last.ranges.push(range);
+    return;
+  }
+  const block = { facility, scope: scopeOf(headings), ranges: [range], limits: [] };
+  reading.blocks.push(block);
+  reading.sections.set(block, lastOf(headings.filter((heading) => heading.isSection)));
 }
 
 function addLimit(reading: Reading, statement: Statement, kind: Limit['kind'], values: Partial<Limit>): void {
-  const block = lastOf(reading.blocks);
-  const own = scopeOf(statement.headings);
-  const hasOwnDays = hasDays(statement);
-  const limit: Limit = { kind, scope: { season: [], days: [] }, breaks: [], times: [], ...values };
-  reading.limit = { limit, hasOwnDays };
-  const inSection = reading.headings.some((heading) => heading.isSection && heading.axis !== 'facility');
-  const isLocal = !statement.inNote && (inSection || statement.inBrackets);
-  const isRelative = limit.times.some((time) => time < 0);
-  if (!hasOwnDays) block?.limits.push(limit);
-  if (hasOwnDays || !isLocal || isRelative)
-    reading.shared.push({ limit, own, after: block, sure: hasOwnDays || !block });
+  const limit = { kind, scope: scopeOf(statement.headings), breaks: [], times: [], ...values };
+  reading.previous = { limit, statement, after: lastOf(reading.blocks) };
+  reading.limits.push(reading.previous);
 }
 
-function readRange(reading: Reading, statement: Statement, range: Range): void {
-  const block = lastOf(reading.blocks);
-  const previous = reading.limit;
-  const inherits = previous && (hasDays(statement) ? previous.hasOwnDays : statement.headings.length === 0);
-  const role = statement.role ?? (inherits ? previous.limit.kind : null);
-  const isBreak = statement.role === 'break' || (role === 'break' && couldBeBreak(range, block, 240));
-  if (isBreak || (role === 'lunch' && couldBeBreak(range, block, 120))) {
-    addLimit(reading, statement, 'break', { breaks: [range] });
-  } else if (
-    role === 'entry' &&
-    block &&
-    typeof range.to === 'number' &&
-    !facilityOf(statement.headings).includes(LODGING) &&
-    (!hasDays(statement) || statement.sections > 0 || !statement.role)
-  ) {
-    addLimit(reading, statement, 'entry', { times: [range.to] });
-  } else addOpening(reading, statement, range);
+/** The role of a time that names none but goes on from a limit: `준비시간 평일 15:00~17:00, 주말 16:00~17:00`. */
+function roleOf(statement: Statement, previous: WrittenLimit | null): Statement['role'] | 'closing' {
+  if (statement.role || !previous || isNamed(statement)) return statement.role;
+  const continues = !hasDays(statement) || hasDays(previous.statement) || statement.value.kind === 'clock';
+  return continues ? previous.limit.kind : null;
 }
 
-function readClock(reading: Reading, statement: Statement, at: number): void {
-  const previous = reading.limit?.limit;
-  const named = facilityOf(statement.headings) !== '';
-  if (statement.role === 'entry' || (!statement.role && !named && previous?.kind === 'entry')) {
-    if (statement.role || hasDays(statement)) addLimit(reading, statement, 'entry', { times: [at] });
-    else previous?.times.push(at);
-  } else if (hasDays(statement) && !named && (statement.role === 'until' || statement.inBrackets)) {
+function readRange(reading: Reading, statement: Statement, range: Range, role: ReturnType<typeof roleOf>): void {
+  const block = lastOf(reading.blocks);
+  const isBareAside = !role && statement.inBrackets && statement.headings.length === 0;
+  const isBreak =
+    statement.role === 'break' ||
+    (role === 'break' && couldBeBreak(range, block, 240)) ||
+    ((role === 'lunch' || isBareAside) && couldBeBreak(range, block, 120));
+  if (!block && role === 'entry') reading.opensByEntry = true;
+  const isEntry = role === 'entry' && !reading.opensByEntry && (statement.role !== null || hasDays(statement));
+  if (isBreak) addLimit(reading, statement, 'break', { breaks: [range] });
+  else if (isEntry) addLimit(reading, statement, 'entry', { times: [minutesOf(range)[1]] });
+  else addOpening(reading, statement, range);
+}
+
+function readClock(reading: Reading, statement: Statement, at: number, role: ReturnType<typeof roleOf>): void {
+  if (role === 'break') reading.garbled ||= statement.role === 'break' && !statement.inNote;
+  else if (role === 'entry') addLimit(reading, statement, 'entry', { times: [at] });
+  else if (isNamed(statement)) return;
+  else if (!hasDays(statement)) {
+    if (role === 'until') addLimit(reading, statement, 'entry', { times: [at] });
+  } else if (role === 'until' || (statement.inBrackets && at >= 15 * 60)) {
     addLimit(reading, statement, 'closing', { times: [at] });
-  } else if (statement.role === 'until' && !named) addLimit(reading, statement, 'entry', { times: [at] });
+  } else reading.closed.push(...daysOf(statement).map(perhaps));
 }
 
 function read(reading: Reading, statement: Statement): void {
-  const { value, role } = statement;
-  if (value.kind === 'range') readRange(reading, statement, value.range);
-  else if (value.kind === 'clock') readClock(reading, statement, value.at);
+  const { value } = statement;
+  const role = roleOf(statement, reading.previous);
+  const followsBreak = reading.previous?.limit.kind === 'break';
+  reading.previous = null;
+  if (value.kind === 'garbled') reading.garbled = true;
+  else if (value.kind === 'range') readRange(reading, statement, value.range, role);
+  else if (value.kind === 'clock') readClock(reading, statement, value.at, role);
   else if (value.kind === 'beforeClosing') addLimit(reading, statement, 'entry', { times: [-value.minutes] });
   else if (value.kind === 'always') {
     if (!statement.inNote && !statement.inBrackets) addOpening(reading, statement, ALL_DAY);
-  } else if (
-    hasDays(statement) &&
-    (role === 'break' || (value.kind === 'except' && reading.limit?.limit.kind === 'break'))
-  ) {
+  } else if (hasDays(statement) && (statement.role === 'break' || followsBreak))
     addLimit(reading, statement, 'break', {});
-  }
+  else if (
+    value.kind === 'except' &&
+    !statement.role &&
+    (statement.inBrackets || statement.inNote || reading.blocks.length === 0)
+  )
+    reading.closed.push(...daysOf(statement));
 }
 
-/** A limit that names its days holds in every block. One that trails the last block holds where none is given. */
-function shareLimits({ blocks, shared }: Reading): void {
-  const bare = (block: Block, kind: Limit['kind']): boolean => !block.limits.some((limit) => limit.kind === kind);
-  const additions = shared.flatMap(({ limit, own, after, sure }) =>
-    blocks
-      .filter((block) => sure || (after === lastOf(blocks) && bare(block, limit.kind)))
-      .map((block) => ({ block, limit: { ...limit, scope: { ...limit.scope, ...own } } })),
-  );
-  for (const { block, limit } of additions) block.limits.push(limit);
+/**
+ * A limit holds in the block that it follows. It holds in every block if it names its days, and in those of its
+ * section that have none of its kind if it trails them all.
+ */
+function blocksLimitedBy({ limit, statement, after }: WrittenLimit, { blocks, sections, limits }: Reading): Block[] {
+  if (!after) return blocks;
+  if (limit.kind === 'closing' && statement.inBrackets) return [after];
+  if (hasDays(statement))
+    return blocks.filter((block) => limit.kind !== 'closing' || block.facility === after.facility);
+  const isRelative = limit.times.some((time) => time < 0);
+  if (statement.inBrackets && !statement.inNote && !isRelative) return [after];
+  const everywhere = statement.inNote || isRelative;
+  const section = everywhere ? blocks : blocks.filter((block) => sections.get(block) === sections.get(after));
+  if (!isRelative && after !== lastOf(section)) return [after];
+  const hasOwn = (block: Block): boolean =>
+    limits.some((other) => other.after === block && other.limit.kind === limit.kind);
+  return section.filter((block) => block === after || !hasOwn(block));
 }
 
-/** The blocks that say when a visitor can come: the place's own if it has any, or else its facilities'. */
-function forVisitors(blocks: Block[]): Block[] {
-  const byDay = blocks.filter((block) => !block.facility.includes(LODGING));
-  const own = byDay.filter((block) => block.facility === '');
-  return own.some((block) => block.ranges[0] !== ALL_DAY) ? own : byDay;
-}
-
-export function parseHours(statements: Statement[]): Block[] {
-  const reading: Reading = { blocks: [], headings: [], limit: null, shared: [] };
+export function parseHours(statements: Statement[]): Schedule {
+  const reading: Reading = {
+    blocks: [],
+    sections: new Map(),
+    headings: [],
+    limits: [],
+    previous: null,
+    opensByEntry: false,
+    closed: [],
+    garbled: false,
+  };
   for (const statement of statements) read(reading, statement);
-  shareLimits(reading);
-  return forVisitors(reading.blocks);
+  for (const written of reading.limits) {
+    for (const block of blocksLimitedBy(written, reading)) block.limits.push(written.limit);
+  }
+  const blocks = reading.garbled ? [] : reading.blocks;
+  const of = (name: string): Block[] => blocks.filter((block) => block.facility === name);
+  const names = [...new Set(blocks.map((block) => block.facility))].filter((name) => name && !name.includes(LODGING));
+  return { own: of(''), facilities: names.map(of), closed: reading.closed };
 }

@@ -1,13 +1,14 @@
-import { dayOf, isFestivalPeriod } from './calendar';
-import { anyCovers, type DaySet, NO, YES } from './day-set';
+import { type Day, dayOf, isFestivalPeriod } from './calendar';
+import { anyCovers, EVERY_DAY, NO, YES } from './day-set';
 import { spansOn } from './evaluate';
 import { parseHours } from './hours-grammar';
 import { memoise } from './memoise';
 import { joinDayPhrases } from './phrases';
-import { parseRestDays } from './rest-grammar';
-import type { Block, Span } from './schedule';
+import { parseRestDays, type RestDays } from './rest-grammar';
+import { separateRestDays } from './rest-in-hours';
+import type { Block, Schedule, Span } from './schedule';
 import { splitStatements } from './statements';
-import { isA, type Token } from './token';
+import { has, isA, setsOf, type Token } from './token';
 import { tokenise } from './tokenise';
 import { inReadingOrder } from './word-order';
 
@@ -23,30 +24,40 @@ const MAX_TEXT_LENGTH = 2000;
 /** Room for every distinct text of the national place list. */
 const CACHED_TEXTS = 8192;
 
+/** Seven days with no holiday among them. */
+const PLAIN_WEEK = [11, 12, 13, 14, 15, 16, 17].map((day) => `2027-01-${day}`);
+
 const tokensOf = (text: string): Token[] => (text.length > MAX_TEXT_LENGTH ? [] : joinDayPhrases(tokenise(text)));
 
 const readRestDays = memoise(CACHED_TEXTS, (text: string) => parseRestDays(tokensOf(text)));
 
-const readHours = memoise(
-  CACHED_TEXTS,
-  (text: string): { facilities: Block[][]; closed: DaySet[]; stated: boolean } => {
-    const tokens = tokensOf(text);
-    const { statements, closed } = splitStatements(inReadingOrder(tokens));
-    const blocks = parseHours(statements);
-    const names = [...new Set(blocks.map((block) => block.facility))];
-    const facilities = names.map((name) => blocks.filter((block) => block.facility === name));
-    return { facilities, closed, stated: closed.length > 0 || tokens.some((token) => isA(token, 'neverClosed')) };
-  },
-);
+/** Hours state their rest days by leaving a weekday out, or by saying "every day" or "always". */
+function impliesRestDays(blocks: Block[], tokens: Token[]): boolean {
+  if (has(tokens, 'neverClosed') || isA(tokens[0], 'always') || setsOf(tokens).includes(EVERY_DAY)) return true;
+  const listed = (day: Day): boolean =>
+    blocks.some(({ scope }) => scope.days.length === 0 || anyCovers(scope.days, day) > NO);
+  return blocks.length > 0 && !PLAIN_WEEK.map(dayOf).every(listed);
+}
+
+const readHours = memoise(CACHED_TEXTS, (text: string): Schedule & RestDays => {
+  const tokens = separateRestDays(tokensOf(text));
+  const rest = parseRestDays(tokens.rest);
+  const schedule = parseHours(splitStatements(inReadingOrder(tokens.hours)));
+  return {
+    ...schedule,
+    closed: [...rest.closed, ...schedule.closed],
+    stated: rest.stated || impliesRestDays([...schedule.own, ...schedule.facilities.flat()], tokens.hours),
+  };
+});
 
 /** The open spans of a date in minutes from its midnight: none on a closed day, and null when the text is not sure. */
 export function hoursOn(texts: Texts, date: string): Span[] | null {
   const day = dayOf(date);
   const hours = readHours(texts.hours ?? '');
   const rest = readRestDays(texts.restDays ?? '');
-  const closed = rest.closed.length > 0 ? anyCovers(rest.closed, day) : anyCovers(hours.closed, day);
+  const closed = Math.max(anyCovers(rest.closed, day), anyCovers(hours.closed, day));
   if (closed === YES) return [];
-  const spans = spansOn(hours.facilities, day);
+  const spans = spansOn(hours, day);
   if (spans?.length === 0) return rest.stated && rest.closed.length === 0 ? null : spans;
   return closed === NO ? spans : null;
 }

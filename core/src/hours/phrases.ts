@@ -1,4 +1,4 @@
-import { DAYS_OFF, festivalDays, type FestivalPart, inWeeks } from './day-set';
+import { festivalDays, type FestivalPart, HOLIDAYS, inWeeks, perhaps } from './day-set';
 import { isA, type Token } from './token';
 
 type FestivalToken = Extract<Token, { kind: 'festival' }>;
@@ -40,7 +40,7 @@ function joinFestivals(tokens: Token[]): Token[] {
     } else {
       if (!isA(token, 'list', 'slash', '(', ')')) listed = [];
       if (token.kind !== 'festivalPart') joined.push(token);
-      else if (token.part === 'period') joined.push({ kind: 'when', set: DAYS_OFF });
+      else if (token.part === 'period') joined.push({ kind: 'when', set: perhaps(HOLIDAYS) });
     }
   }
   return joined.map((token) =>
@@ -63,7 +63,9 @@ const isMonths = (token: Token | undefined): boolean =>
 /** `하절기(3월~10월)`, `평일(화~금)`: a name gives way to the days that spell it out. */
 function dropGlossedNames(tokens: Token[]): Token[] {
   return tokens.filter((token, i) => {
-    const gloss = tokens[isA(tokens[i + 1], '(') ? i + 2 : i + 1];
+    let next = i + 1;
+    while (isA(tokens[next], 'list') && isNamedSeason(tokens[next + 1])) next += 2;
+    const gloss = tokens[isA(tokens[next], '(') ? next + 1 : next];
     if (isNamedSeason(token)) return !isMonths(gloss) && !(isA(tokens[i - 1], '(') && isMonths(tokens[i - 2]));
     const isWeekly = (other: Token | undefined): boolean => other?.kind === 'when' && other.set.form === 'weekly';
     return !(isWeekly(token) && isWeekly(gloss) && endOfBracketedDays(tokens, i + 1) > 0);

@@ -25,6 +25,15 @@ export interface Block {
   limits: Limit[];
 }
 
+export interface Schedule {
+  /** The hours of the place as a whole. */
+  own: Block[];
+  /** The hours of each named part of it, lodging aside. */
+  facilities: Block[][];
+  /** Days that the hours themselves shut, or put in doubt. */
+  closed: DaySet[];
+}
+
 export interface Span {
   from: number;
   to: number;

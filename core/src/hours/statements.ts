@@ -1,5 +1,5 @@
 import type { DaySet } from './day-set';
-import { isA, setsOf, type Token } from './token';
+import type { Token } from './token';
 
 export type Role = 'break' | 'lunch' | 'entry' | 'until';
 
@@ -31,79 +31,54 @@ function addHeading(headings: Heading[], token: Token): void {
   else headings.push({ axis: 'facility', name });
 }
 
-/** The index after the days that follow `휴관일:`. Days that lead to times are not among them. */
-function endOfRestList(tokens: Token[], start: number): number {
-  let end = start;
-  while (isA(tokens[end], 'when', 'list')) end++;
-  return isA(tokens[end], 'range', 'always') ? start : end;
-}
+/** What has been said since the last time. */
+type Pending = Pick<Statement, 'headings' | 'sections' | 'role'>;
 
-/** Cuts hours into statements, and sets apart the rest days that they mention. */
-export function splitStatements(tokens: Token[]): { statements: Statement[]; closed: DaySet[] } {
+const nothing = (): Pending => ({ headings: [], sections: 0, role: null });
+
+/** Cuts hours in reading order into statements. */
+export function splitStatements(tokens: Token[]): Statement[] {
   const statements: Statement[] = [];
-  const closed: DaySet[] = [];
-  let headings: Heading[] = [];
-  let role: Role | null = null;
-  let sections = 0;
-  let depth = 0;
+  const outsideBrackets: Pending[] = [];
+  let pending = nothing();
   let inNote = false;
-  let outer = { headings, role, sections, count: 0 } as {
-    headings: Heading[];
-    role: Role | null;
-    sections: number;
-    count: number;
-  };
-  const reset = (): void => {
-    [headings, role, sections] = [[], null, 0];
-  };
 
-  for (let i = 0; i < tokens.length; i++) {
-    const token = tokens[i] as Token;
+  tokens.forEach((token, i) => {
     switch (token.kind) {
       case 'when':
       case 'word':
       case 'lodging':
-        addHeading(headings, token);
+        addHeading(pending.headings, token);
         break;
       case 'break':
       case 'lunch':
       case 'entry':
-        role = token.kind;
+        pending.role = token.kind;
         break;
       case 'until':
-        role ??= token.kind;
+        pending.role ??= token.kind;
         break;
-      case 'closed': {
-        const before = headings.slice(sections).flatMap((heading) => (heading.axis === 'facility' ? [] : heading.sets));
-        const end = before.length > 0 ? i + 1 : endOfRestList(tokens, i + 1);
-        closed.push(...before, ...setsOf(tokens.slice(i + 1, end)));
-        i = end - 1;
-        reset();
-        break;
-      }
       case '(':
-        if (depth++ === 0) outer = { headings, role, sections, count: statements.length };
-        reset();
+        outsideBrackets.push(pending);
+        pending = nothing();
         break;
       case ')':
-        if (depth > 0 && --depth === 0) {
-          ({ headings, role, sections } = outer);
-        }
+        pending = outsideBrackets.pop() ?? pending;
         break;
       case 'note':
         inNote = statements.length > 0;
-        reset();
+        pending = nothing();
         break;
       case '[':
+        if (pending.sections === 0 && pending.headings.length > 0) pending = nothing();
         inNote = false;
-        if (sections === 0) reset();
         break;
       case ']':
-        sections = headings.length;
+        pending.sections = pending.headings.length;
         break;
       case 'line':
-        if (inNote && tokens[i - 1]?.kind === 'word') reset();
-        else sections = headings.length;
+        if (inNote && tokens[i - 1]?.kind === 'word') pending = nothing();
+        else pending.sections = pending.headings.length;
         break;
       case 'range':
       case 'clock':
@@ -111,10 +86,11 @@ export function splitStatements(tokens: Token[]): { statements: Statement[]; clo
       case 'beforeClosing':
       case 'none':
       case 'except':
-        statements.push({ headings, sections, role, value: token, inBrackets: depth > 0, inNote });
-        reset();
+      case 'garbled':
+        statements.push({ ...pending, value: token, inBrackets: outsideBrackets.length > 0, inNote });
+        pending = nothing();
         break;
     }
-  }
-  return { statements, closed };
+  });
+  return statements;
 }

@@ -28,6 +28,8 @@ export type Keyword =
   | 'nextDay'
   | 'nextWorkingDay'
   | 'sometimes'
+  | 'partOfDay'
+  | 'garbled'
   | 'varies'
   | 'weekly';
 
@@ -48,6 +50,9 @@ export type Lexeme = [pattern: string, read: (text: string) => Token[]];
 export function isA(token: Token | undefined, ...kinds: Token['kind'][]): boolean {
   return token !== undefined && kinds.includes(token.kind);
 }
+
+export const has = (tokens: Token[], ...kinds: Token['kind'][]): boolean =>
+  tokens.some((token) => isA(token, ...kinds));
 
 export const setsOf = (tokens: Token[]): DaySet[] =>
   tokens.flatMap((token) => (token.kind === 'when' ? [token.set] : []));

@@ -8,7 +8,7 @@ const LEXEMES = [...TIME_LEXEMES, ...DATE_LEXEMES, ...WORD_LEXEMES];
 const ANY_LEXEME = new RegExp(LEXEMES.map(([pattern]) => `(${pattern})`).join('|'), 'g');
 
 const REWRITES: [RegExp, string][] = [
-  [/<\/?(?:br|p|li|div)\b[^<>]*>|\r/g, '\n'],
+  [/<\/?(?:br|p|li|div)\b[^<>\n]*>|<br ?\/?|\r/g, '\n'],
   [/<\/?[a-z]+(?: [a-z]+=[^<>]*)?>|&nbsp;/g, ' '],
   [/&amp;/g, '&'],
   [/&lt;/g, '<'],
@@ -18,6 +18,8 @@ const REWRITES: [RegExp, string][] = [
   [/[\u119e・‧∙⋅]/g, '·'],
   [/[‘’]/g, "'"],
   [/(?:[^\S\n]|[\u200b\u2800])+/g, ' '],
+  [/([:~]):+/g, '$1'],
+  [/(\d\d:[0-5])(?:00|)(?![\d:])/g, '$010'],
   [/(매주|매월|매달)(?=\S)/g, '$1 '],
   [/(\d:\d\d)(?=\d\d:\d\d)/g, '$1~'],
 ];

@@ -19,6 +19,14 @@ function unbracketDays(tokens: Token[]): Token[] {
   return ordered;
 }
 
+/** `하절기(10:00~18:00)`: brackets that open with the times of the name before them set nothing aside. */
+function unbracketTimes(tokens: Token[]): Token[] {
+  return tokens.filter(
+    (token, i) =>
+      !(token.kind === '(' && isA(tokens[i - 1], 'when', 'word', 'break', 'lunch', 'entry') && isTime(tokens[i + 1])),
+  );
+}
+
 /** Where the list of times of one kind that ends before `end` begins. */
 function startOfTimes(tokens: Token[], end: number, kind: 'range' | 'clock'): number {
   let start = end;
@@ -32,25 +40,29 @@ function startOfTimes(tokens: Token[], end: number, kind: 'range' | 'clock'): nu
 function putRolesFirst(tokens: Token[]): Token[] {
   const ordered: Token[] = [];
   tokens.forEach((token, i) => {
+    const shuts = isA(token, 'closed', 'except');
     let start = ordered.length;
     if (isA(token, 'entry', 'until')) {
       const bound = isA(ordered[startOfTimes(ordered, start, 'clock') - 1], 'entry');
       if (!bound) start = startOfTimes(ordered, start, 'clock');
-    } else if (isA(token, 'break', 'lunch', 'closed')) {
+    } else if (isA(token, 'break', 'lunch', 'closed', 'except')) {
       const next = tokens.slice(i + 1, i + 6).find((later) => !isA(later, 'when', 'list', '('));
-      const leadsTimes = isA(next, 'range', 'none') && token.kind !== 'closed';
+      const leadsTimes = isA(next, 'range', 'none') && !shuts;
       const followsOnlyRange = !ordered.slice(0, -1).some((earlier) => earlier.kind === 'range');
-      if (!leadsTimes && (token.kind === 'closed' || !followsOnlyRange)) start = startOfTimes(ordered, start, 'range');
+      if (!leadsTimes && (shuts || !followsOnlyRange)) start = startOfTimes(ordered, start, 'range');
     }
-    const moved = start < ordered.length && token.kind === 'closed';
-    ordered.splice(start, 0, moved ? { kind: 'break' } : token);
+    ordered.splice(
+      start,
+      0,
+      shuts && (start < ordered.length || isA(tokens[i + 1], 'range')) ? { kind: 'break' } : token,
+    );
   });
   return ordered;
 }
 
 /** `17:00까지 입장`: only the entry says what the time is. */
 function dropSpareWords(tokens: Token[]): Token[] {
-  const kept = tokens.filter((token) => !isA(token, 'open', 'weekly', 'nextDay', 'sometimes'));
+  const kept = tokens.filter((token) => !isA(token, 'open', 'weekly', 'nextDay', 'sometimes', 'partOfDay'));
   return kept.filter(
     (token, i) => !(token.kind === 'until' && (isA(kept[i + 1], 'entry') || isA(kept[i - 1], 'entry'))),
   );
@@ -58,5 +70,5 @@ function dropSpareWords(tokens: Token[]): Token[] {
 
 /** Brings hours into one order, in which days and roles come before the times that they describe. */
 export function inReadingOrder(tokens: Token[]): Token[] {
-  return putRolesFirst(unbracketDays(dropSpareWords(tokens)));
+  return putRolesFirst(unbracketTimes(unbracketDays(dropSpareWords(tokens))));
 }

@@ -9,7 +9,7 @@ const numbersIn = (text: string): number[] => (text.match(/\d+/g) ?? []).map(Num
 // Weekdays. A lone syllable is a weekday only outside a word: 수 is Wednesday, but not in 수영장.
 const KOREAN_DAYS = '일월화수목금토';
 const ENGLISH_DAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-const SHORT_DAYS = `(?<![가-힣\\d]|[할될을릴] )(?!일일)[${KOREAN_DAYS}]{1,6}(?:요일|(?![가-힣])(?! [있없])|(?=휴무|휴관|은|는))`;
+const SHORT_DAYS = `(?<![가-힣\\d]|[할될을릴] )(?!일일)[${KOREAN_DAYS}]{1,6}(?:요일?|(?![가-힣])(?! (?:있|없|때|경우))|(?=휴무|휴관|은|는))`;
 const ENGLISH_DAY = String.raw`\b(?:sun|mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?)(?:days?)?\b\.?`;
 const WEEKDAY = `(?:[${KOREAN_DAYS}] ?요일|${SHORT_DAYS}|${ENGLISH_DAY})`;
 const WEEKDAY_PARTS = new RegExp(`[${KOREAN_DAYS}]|${ENGLISH_DAYS.join('|')}|[~-]|부터|to|through`, 'g');
@@ -17,7 +17,7 @@ const WEEKDAY_PARTS = new RegExp(`[${KOREAN_DAYS}]|${ENGLISH_DAYS.join('|')}|[~-
 function readWeekdays(text: string): Token[] {
   const days: number[] = [];
   let through = false;
-  for (const part of text.replace(/요일/g, '').match(WEEKDAY_PARTS) ?? []) {
+  for (const part of text.replace(/요일?/g, '').match(WEEKDAY_PARTS) ?? []) {
     const day = Math.max(KOREAN_DAYS.indexOf(part), ENGLISH_DAYS.indexOf(part));
     if (day >= 0) {
       const previous = days[days.length - 1] ?? day;
@@ -63,7 +63,7 @@ function readDate(text: string): [first: number, last: number] {
 function readDates(text: string): Token[] {
   const [first = '', last = first] = text.split(THROUGH);
   const [from] = readDate(first);
-  const sameMonth = /^\d+ ?일?$/.test(last);
+  const sameMonth = last !== first && /^\d+ ?일?$/.test(last);
   return [when(sets.dates(from, sameMonth ? from - (from % 100) + parseInt(last, 10) : readDate(last)[1]))];
 }
 
@@ -92,7 +92,10 @@ export const DATE_LEXEMES: Lexeme[] = [
     sets.AFTER_HOLIDAYS,
   ),
   named(`(?:${HOLIDAY}|휴일) ?전[날일]`, sets.BEFORE_HOLIDAYS),
+  ['대체 ?공?휴일 ?포함', () => []],
+  named('(?:대체|임시) ?공?휴일', sets.perhaps(sets.HOLIDAYS)),
   named(HOLIDAY, sets.HOLIDAYS),
+  named('말일|마지막 ?날', sets.MONTH_ENDS),
   named('(?<!정기 ?)휴일', sets.DAYS_OFF),
   festival(
     String.raw`(?:day of )?(?:seollal|lunar new year(?:'s)?(?: day)?)(?: \((?:lunar|korean)[^)]*\))?`,
@@ -107,7 +110,7 @@ export const DATE_LEXEMES: Lexeme[] = [
   festival('명절', 'seollal', 'chuseok'),
   ['당일', () => [{ kind: 'festivalPart', part: [0] }]],
   ['전[날일]', () => [{ kind: 'festivalPart', part: [-1] }]],
-  ['연휴|holidays?', () => [{ kind: 'festivalPart', part: 'period' }]],
+  ['(?<!자)연휴|holidays?', () => [{ kind: 'festivalPart', part: 'period' }]],
   yearly("신정|새해 ?첫 ?날|new year(?:'s)?(?: day)?", 101),
   yearly('삼일절', 301),
   yearly("근로자의? ?날|노동절|labou?r day|workers' day", 501),
@@ -115,9 +118,11 @@ export const DATE_LEXEMES: Lexeme[] = [
   yearly('현충일', 606),
   yearly('광복절', 815),
   yearly('성탄절|크리스마스|christmas(?: day)?', 1225),
-  named('춘 ?·? ?추[계절]기?', sets.namedSeason([4, 5, 9, 10], [3, 6, 11])),
-  named('하절기?|하계|여름철?|summer', sets.namedSeason([5, 6, 7, 8, 9], [3, 4, 10, 11])),
-  named('동절기?|동계|겨울철?|혹한기|winter', sets.namedSeason([12, 1, 2], [3, 4, 10, 11])),
+  named('그 ?외|나머지', sets.OTHERWISE),
+  named('봄철? ?[~-] ?가을', sets.namedSeason([4, 5, 6, 7, 8, 9, 10], [3, 11])),
+  named('춘 ?[·,/]? ?추[계절]기?|간 ?절 ?기', sets.namedSeason([4, 5, 9, 10], [3, 6, 11])),
+  named('하 ?절 ?기?|하계(?! ?휴가)|여름(?! ?휴가)철?|summer', sets.namedSeason([5, 6, 7, 8, 9], [3, 4, 10, 11])),
+  named('동 ?절 ?기?|동계|겨울철?|혹한기|winter', sets.namedSeason([12, 1, 2], [3, 4, 10, 11])),
   named('춘계|춘절기|봄철?|spring', sets.namedSeason([4, 5], [3])),
   named('추계|추절기|가을철?|autumn|fall(?! on|s)', sets.namedSeason([10], [9, 11])),
   named('[극준비]?성수기|비수기|방학|학기|(?:peak|off)[ -]season', sets.namedSeason([], ALL_MONTHS)),

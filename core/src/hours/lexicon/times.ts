@@ -11,9 +11,10 @@ const SUN = String.raw`(?:(?:일출|일몰|해질 ?(?:때|녘|무렵)|sunrise|su
 const NEXT_DAY = String.raw`(?:\(?(?:익일|다음 ?날|명일|(?:the )?(?:next|following) day)\)?)`;
 /** `1800`, `18.00` and `18` are times only beside a sure one. */
 const BARE = String.raw`(?<![\d:.])\d{1,2}(?:\.?[0-5]0)?(?![\d:.]| ?[월일회부분인명층번])`;
+const HOUR = String.raw`(?<![\d:.-])(?:09|1\d|2[0-4])(?![\d:.-]| ?[월일회부분인명층번세])`;
 const TO = String.raw` ?(?:~+|-|부터 ?~?|에서|to|until) ?(?:${NEXT_DAY} ?)?`;
 const END = `(?:${CLOCK}|${SUN})`;
-const RANGE = String.raw`(?:${END}${TO}(?:${END}|${BARE})|${BARE} ?~ ?${CLOCK})(?!\d| ?~ ?\d)(?: ?${NEXT_DAY}(?! ?\d))?(?: ?까지)?`;
+const RANGE = String.raw`(?:${END}${TO}(?:${END}|${BARE})|${BARE} ?~ ?${CLOCK}|${BARE}-${SPOKEN}|${HOUR} ?[~-] ?${HOUR})(?!\d| ?~ ?\d)(?: ?${NEXT_DAY}(?! ?\d))?(?: ?까지)?`;
 
 const MOMENTS = new RegExp(`${END}|${BARE}`, 'g');
 const SAYS_NEXT_DAY = new RegExp(`${NEXT_DAY}|새벽|오전|am`);
@@ -43,9 +44,12 @@ function readRange(text: string): Token[] {
   const [start = '', end = ''] = text.match(MOMENTS) ?? [];
   const [from, to] = [readMoment(start), readMoment(end)];
   if (typeof from !== 'number' || typeof to !== 'number') return [{ kind: 'range', range: { from, to } }];
-  if (from > MINUTES_PER_DAY || to > MINUTES_PER_DAY + NOON) return [{ kind: 'word', text }];
+  if (from > MINUTES_PER_DAY || to > MINUTES_PER_DAY + NOON) return [{ kind: 'garbled' }];
   const opening = from % MINUTES_PER_DAY;
-  return [{ kind: 'range', range: { from: opening, to: endAfter(opening, to, text.slice(start.length)) } }];
+  const endText = text.slice(start.length);
+  const sharesAfternoon = /오후|pm/.test(start) && !SAYS_NEXT_DAY.test(endText) && to < NOON && to + NOON > opening;
+  const closing = sharesAfternoon ? to + NOON : endAfter(opening, to, endText);
+  return [{ kind: 'range', range: { from: opening, to: closing } }];
 }
 
 function readClock(text: string): Token[] {
@@ -67,5 +71,6 @@ export const TIME_LEXEMES: Lexeme[] = [
   [RANGE, readRange],
   [String.raw`(?<!\d)(?:${HOURS}(?: ?${MINUTES}| ?반)?|${MINUTES}) ?(?:이?전|before(?! sunrise)|prior)`, readBefore],
   [`~ ?${CLOCK}`, (text) => [{ kind: 'until' }, ...readClock(text)]],
+  [String.raw`\d{3,}:\d\d|\d\d:\d{3}|\d\d:\d(?!\d)`, () => [{ kind: 'garbled' }]],
   [CLOCK, readClock],
 ];

@@ -7,7 +7,7 @@ const WORDS: [Keyword | Mark, string][] = [
   ],
   [
     'always',
-    String.raw`[상항]시(?! ?(?:예약|변동|접수))|24 ?시간|[연년]중 ?개방|제한 ?없음|24 ?h(?:ou)?rs?|24/7|always open`,
+    String.raw`(?<![평비해])[상항]시(?! ?(?:예약|변동|접수))|24 ?시간|[연년]중 ?개방|제한 ?없음|24 ?h(?:ou)?rs?|24/7|always open`,
   ],
   ['lunch', '점심 ?시간|중식 ?시간|lunch (?:break|time|hours?)'],
   [
@@ -22,7 +22,8 @@ const WORDS: [Keyword | Mark, string][] = [
     'lodging',
     '숙박|숙소|객실|[입퇴]실|체크 ?(?:인|아웃)|야영|캠핑|펜션|숲속의 ?집|휴양관|카라반|글램핑|check[ -]?(?:in|out)|accommodations?|camping|lodging',
   ],
-  ['sometimes', '격주|비정기적?|부정기적?|불규칙적?|유동적|오전|오후|every other|irregular'],
+  ['sometimes', '격주|비정기적?|부정기적?|불규칙적?|유동적|가능성|수 ?있|every other|irregular'],
+  ['partOfDay', '오전|오후'],
   [
     'nextWorkingDay',
     '(?:다음 ?날?|익일|이후)의? ?(?:첫 ?(?:번 ?째)? ?)?(?:평일|비공휴일)|(?:next|following) (?:weekday|business day|working day|non-holiday)',
@@ -30,11 +31,14 @@ const WORDS: [Keyword | Mark, string][] = [
   ['nextDay', '다음 ?날|익일|(?:next|following) day|day after'],
   [
     'closed',
-    '휴[무관장업원점]일?|정기 ?휴일|쉬는 ?날|미운영|미개방|(?:운영|영업|개방) ?(?:안 ?함|하지 ?않)|불가|금지|통제|closed',
+    '휴[무관장업원점]일?|정기 ?휴일|쉬는 ?날|미운영|미개방|(?:운영|영업|개방) ?(?:안 ?함|하지 ?않)|(?:운영|영업) ?중[지단]|불가|금지|통제|closed',
   ],
   ['excluding', '[을를] ?제외한|제외한|except(?: for| on)?|excluding'],
   ['except', '제외'],
-  ['if', String.raw`경우|겹[치칠]|중복|(?<=일|휴)이?면|일 ?때|(?<=휴일) ?시(?![가-힣])|\bif\b|\bwhen\b|\bunless\b`],
+  [
+    'if',
+    String.raw`경우|겹[치칠]|중복|(?<=일|휴)이?면|일 ?때|(?<=휴일) ?때|(?<=휴일) ?시(?![가-힣])|\bif\b|\bwhen\b|\bunless\b`,
+  ],
   ['varies', '상이|다름|다르|달라|varies|vary'],
   ['none', String.raw`없[음이다습]|\bno\b|\bnone\b`],
   ['open', String.raw`정상|개관(?!기념)|개방|개장|운영|영업|가능|\bopens?\b`],
@@ -54,4 +58,4 @@ export const WORD_LEXEMES: Lexeme[] = WORDS.map(([kind, pattern]) => [pattern, (
 
 /** Words that say nothing about when or where. Whatever else no lexeme claims may be the name of a facility. */
 export const FILLER =
-  /시간|이용|관람|출입|정기|매[월달년]|연중|기간|기준|기본|일반|일일|입장|그 ?외|점심|저녁|중식|석식|런치|디너|아침|조식|[주야]간|타임|\d+ ?(?:회차?|부|차)|부터|에는|[은는이가에의을를과와그인일만도함됨]|\b(?:hours?|operating|opening|business|season|time|lunch|dinner|every|each|month|the|of|on|is|a|at|from)\b|[^가-힣a-z]/g;
+  /시간|이용|관람|출입|정기|매[월달년]|연중|기간|기준|기본|일반|일일|입장|그리고|또는|^분?전|점심|저녁|중식|석식|런치|디너|아침|조식|주간|평상?시|타임|\d+ ?(?:회차?|부|차)|부터|에는|[은는이가에의을를과와그인일만도함됨로]|\b(?:hours?|operating|opening|business|season|time|lunch|dinner|every|each|month|the|of|on|is|a|at|from|to|or|in|during)\b|[^가-힣a-z]/g;

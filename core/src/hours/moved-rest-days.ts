@@ -1,0 +1,59 @@
+import { type Day, dayAfter, dayBefore, isWeekend } from './calendar';
+import { type DaySet, HOLIDAYS, MAYBE, NO, recurs, type Truth, truthOf, within, without, YES } from './day-set';
+import { has, setsOf, type Token } from './token';
+
+const fellOnHoliday = (rest: DaySet, day: Day): Truth => Math.min(rest.covers(day), truthOf(day.holiday));
+
+/** Whether a rest day that fell on a holiday has moved forward to this day. */
+function movedForward(rest: DaySet, day: Day, toWorkingDay: boolean): Truth {
+  const isOff = (other: Day): boolean => other.holiday === true || (toWorkingDay && isWeekend(other.weekday));
+  if (toWorkingDay && isOff(day)) return NO;
+  let truth = NO;
+  for (let earlier = dayBefore(day), gap = 1; isOff(earlier); earlier = dayBefore(earlier), gap++) {
+    // "The next day" does not say what happens when that is a holiday too.
+    const isSure = toWorkingDay || (gap === 1 && !day.holiday);
+    truth = Math.max(truth, Math.min(fellOnHoliday(rest, earlier), isSure ? YES : MAYBE));
+  }
+  return day.holiday === null ? fellOnHoliday(rest, dayBefore(day)) : truth;
+}
+
+/** `공휴일인 경우 화요일 휴무`: the named weekday beside the holiday closes instead. */
+function movedBeside(rest: DaySet, day: Day, target: DaySet): Truth {
+  return Math.min(
+    target.covers(day),
+    Math.max(fellOnHoliday(rest, dayBefore(day)), fellOnHoliday(rest, dayAfter(day))),
+  );
+}
+
+export function isHolidayRule(tokens: Token[]): boolean {
+  return has(tokens, 'if') && setsOf(tokens).some((set) => set.form === 'holiday' || set.form === 'afterHoliday');
+}
+
+/** `월요일이 공휴일인 경우 그 다음날`: what becomes of the regular rest days on a holiday. */
+export function applyHolidayRule(closed: DaySet[], tokens: Token[]): DaySet[] {
+  const condition = tokens.findIndex((token) => token.kind === 'if');
+  const subjects = setsOf(tokens.slice(0, condition)).filter(recurs);
+  const outcome = tokens.slice(condition);
+  // In English the subject follows "if", so a weekday there is no target.
+  const targets = setsOf(tokens.slice(0, condition)).length > 0 ? setsOf(outcome).filter(recurs) : [];
+  const alsoClosed = setsOf(outcome).filter((set) => set.form === 'yearly');
+  const movesForward =
+    has(tokens, 'nextDay', 'nextWorkingDay') || setsOf(outcome).some((set) => set.form === 'afterHoliday');
+  const opens = movesForward || targets.length > 0 || has(tokens, 'open', 'except', 'none');
+  if (!opens) return [...closed, ...subjects.map((set) => within([HOLIDAYS], set))];
+
+  const openHolidays = subjects.length > 0 ? within(subjects, HOLIDAYS) : HOLIDAYS;
+  const toWorkingDay = has(tokens, 'nextWorkingDay');
+  const moved = (rest: DaySet): DaySet['covers'][] =>
+    movesForward
+      ? [(day) => movedForward(rest, day, toWorkingDay)]
+      : targets.map((target) => (day) => movedBeside(rest, day, target));
+  return [
+    ...closed.map((set) => (recurs(set) ? without([openHolidays], set) : set)),
+    ...closed
+      .filter(recurs)
+      .flatMap(moved)
+      .map((covers) => ({ ...HOLIDAYS, covers })),
+    ...alsoClosed,
+  ];
+}
