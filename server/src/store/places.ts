@@ -1,15 +1,10 @@
-import type { Place } from '@kfan/core';
+import type { Place, reachBoxes } from '@kfan/core';
 import type { Db } from './database';
 
 /** A withdrawn place is one that the tourism service no longer lists. It is kept, but never offered. */
 export type StoredPlace = Place & { withdrawn?: boolean };
 
-export interface Box {
-  minLat: number;
-  maxLat: number;
-  minLng: number;
-  maxLng: number;
-}
+type Boxes = ReturnType<typeof reachBoxes>;
 
 export interface PlaceStore {
   /** Adds or replaces places by content id: all of them, or none if anything throws. Returns how many changed. */
@@ -18,7 +13,7 @@ export interface PlaceStore {
   /** Every place, withdrawn ones too, by content id. */
   all(): Iterable<StoredPlace>;
   /** The places on offer inside any of the boxes, each once, by content id. */
-  within(boxes: readonly Box[]): Iterable<Place>;
+  within(boxes: Boxes): Iterable<Place>;
   /** How many places are on offer. */
   count(): number;
   /** Moves whenever any process changes a place. */
