@@ -4,7 +4,7 @@ import { DAY_SIZE, LAST_END, STAY_MIN } from './rules';
 import { shortlist, type Outing } from './shortlist';
 import { goalsInOrder, type Goal } from './solver/goals';
 import { buildProblem, spotVisits, type Problem, type Visit } from './solver/problem';
-import { recipesFor } from './solver/recipe';
+import { isConceivable, recipesFor } from './solver/recipe';
 import { createSearch } from './solver/search';
 
 export interface Choice {
@@ -16,8 +16,9 @@ export interface Choice {
 interface Attempt {
   /** Empty if no goal could be met. */
   stops: Visit[];
-  /** The better goals that failed although arithmetic allows them, best first. */
+  /** The better goals that failed, best first. */
   missed: Goal[];
+  problem: Problem;
 }
 
 /** How many times the shortlist's size each further look is. */
@@ -29,23 +30,23 @@ const visitsOn = (problem: Problem, order: number[]): Visit[] => order.map((at) 
 
 /** The best goal that these visits can meet, by the cheapest route. Exact. */
 function solve(visits: Visit[], outing: Outing): Attempt {
-  const problem = buildProblem(visits, outing.start);
+  const problem = buildProblem(visits, outing);
   const search = createSearch(problem);
   const missed: Goal[] = [];
   for (const goal of goalsInOrder(visits, outing.area.terminal, outing.length)) {
-    const route = search.cheapest(recipesFor(goal, problem, outing.length));
-    if (route) return { stops: visitsOn(problem, route.order), missed };
+    const route = search.cheapest(recipesFor(goal, problem));
+    if (route) return { stops: visitsOn(problem, route.order), missed, problem };
     missed.push(goal);
   }
-  return { stops: [], missed };
+  return { stops: [], missed, problem };
 }
 
 /** The stops of some route among `visits` that meets the earliest of `goals` that any does. */
 function findBetter(visits: Visit[], goals: Goal[], outing: Outing): Visit[] {
-  const problem = buildProblem(visits, outing.start);
+  const problem = buildProblem(visits, outing);
   const search = createSearch(problem);
   for (const goal of goals) {
-    const route = search.any(recipesFor(goal, problem, outing.length), MAX_STEPS);
+    const route = search.any(recipesFor(goal, problem), MAX_STEPS);
     if (route) return visitsOn(problem, route.order);
   }
   return [];
@@ -53,16 +54,19 @@ function findBetter(visits: Visit[], goals: Goal[], outing: Outing): Visit[] {
 
 function bestDay(outing: Outing, breadths: number[]): Visit[] {
   let list = shortlist(outing, 1);
-  let { visits } = list;
-  let attempt = solve(visits, outing);
+  let attempt = solve(list.visits, outing);
   for (const breadth of breadths) {
-    if (attempt.missed.length === 0 || list.isComplete) break;
+    if (list.unlisted.size === 0) break;
+    const hopes = attempt.missed.filter((goal) => isConceivable(goal, attempt.problem, list.unlisted));
+    if (hopes.length === 0) break;
     list = shortlist(outing, breadth);
-    const better = findBetter(list.visits, attempt.missed, outing);
+    const better = findBetter(list.visits, hopes, outing);
     if (better.length === 0) continue;
-    const ids = new Set([...visits, ...better].map(({ place }) => place.refId));
-    visits = list.visits.filter(({ place }) => ids.has(place.refId));
-    attempt = solve(visits, outing);
+    const ids = new Set([...attempt.problem.visits, ...better].map(({ place }) => place.refId));
+    attempt = solve(
+      list.visits.filter(({ place }) => ids.has(place.refId)),
+      outing,
+    );
   }
   return attempt.stops;
 }

@@ -12,7 +12,7 @@ import type { PlaceIndex } from './places/place-index';
 import { fillerStopPlace } from './places/stop-place';
 import { chooseAfresh } from './reroll';
 import { retime, untimedStop } from './retime';
-import { DAY_SIZE, DEFAULT_START, LAST_END, LUNCH_DUE, isFanSpot } from './rules';
+import { DAY_SIZE, DEFAULT_START, LUNCH_DUE, isFanSpot } from './rules';
 import { spotVisits, visitsTo } from './solver/problem';
 
 /** A day's own fields, less those that the planner decides. */
@@ -35,10 +35,14 @@ function hasOpenRestaurant(area: Area, { places, start }: Choice, date: string):
 
 /** The reasons that only the planner can know. `retime` drops those that the stops disprove, and adds the other notes. */
 function reasonsOf(area: Area, choice: Choice, { date, length, startTime }: Heading): Note[] {
-  const { minStops, maxMin } = DAY_SIZE[length];
   const notes: Note[] = ['noCafe'];
-  if (choice.places.length < minStops)
-    notes.push(choice.start + maxMin > LAST_END && choice.start > LUNCH_DUE.startsBy ? 'shortDay' : 'fewStops');
+  const isSmall = ({ places }: Choice): boolean => places.length < DAY_SIZE[length].minStops;
+  if (isSmall(choice)) {
+    const usualStart = toMinutes(DEFAULT_START[length]);
+    const blameStart =
+      toMinutes(startTime) > usualStart && !isSmall(chooseAfresh({ area, date, length, start: usualStart }, 0, []));
+    notes.push(blameStart ? 'shortDay' : 'fewStops');
+  }
   if (choice.start <= LUNCH_DUE.startsBy && !hasOpenRestaurant(area, choice, date)) notes.push('noRestaurant');
   if (choice.start > toMinutes(startTime)) notes.push('lateStart');
   if (!isFanSpot(choice.places[0]!)) notes.push('fillerFirst');

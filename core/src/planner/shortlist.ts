@@ -1,6 +1,6 @@
 /** Picks the few fillers that the search chooses among. */
 import type { Length } from '../model/course';
-import type { PlaceKind } from '../model/place';
+import { placeKindSchema, type PlaceKind } from '../model/place';
 import { beginAt } from './opening';
 import type { Area, Candidate } from './places/area';
 import { PRICE_MIN } from './places/price';
@@ -8,6 +8,7 @@ import { areTwins } from './places/same-place';
 import { fillerStopPlace } from './places/stop-place';
 import { DAY_SIZE, DINNER, LAST_END, LUNCH, isRestaurant } from './rules';
 import { spotVisits, visitsTo, type Visit } from './solver/problem';
+import type { Slot } from './solver/quota';
 
 /** What a day is planned from. */
 export interface Outing {
@@ -23,9 +24,11 @@ export interface Outing {
 
 export interface Shortlist {
   visits: Visit[];
-  /** No open filler is missing from it. */
-  isComplete: boolean;
+  /** The slots for which there may be more open fillers than the list holds. */
+  unlisted: Set<Slot>;
 }
+
+const SLOTS: Record<PlaceKind, Slot[]> = { sight: ['sight'], restaurant: ['lunch', 'dinner'], cafe: ['cafe'] };
 
 /** Room on the list for the best `count` places of a kind, or for the best that can be visited at a certain time. */
 interface Seats {
@@ -49,7 +52,12 @@ function seatsFor({ length, start }: Outing): Record<PlaceKind, Seats[]> {
 }
 
 /** Walks down a ranking until every seat is taken. */
-function fillSeats(ranking: Candidate[], seats: Seats[], outing: Outing, extraPrice: number): Shortlist {
+function fillSeats(
+  ranking: Candidate[],
+  seats: Seats[],
+  outing: Outing,
+  extraPrice: number,
+): { visits: Visit[]; isComplete: boolean } {
   const taken: Candidate[] = [];
   const visits: Visit[] = [];
   let isComplete = true;
@@ -78,16 +86,16 @@ export function shortlist(outing: Outing, breadth: number): Shortlist {
   const spotIsLunch = spots.some(({ place, slot }) => isRestaurant(place) && slot === 'lunch');
   const openSpots = spots.reduce((bits, visit) => bits | visit.nearSpots, 0);
   const seats = seatsFor(outing);
-  const parts = (['sight', 'restaurant', 'cafe'] as const).map((kind) =>
-    fillSeats(
+  const list: Shortlist = { visits: spots, unlisted: new Set() };
+  for (const kind of placeKindSchema.options) {
+    const { visits, isComplete } = fillSeats(
       outing.area.candidates[kind].filter(({ nearSpots }) => nearSpots & openSpots),
       seats[kind].map(({ count, at }) => ({ count: count * breadth, at })),
       outing,
       kind === 'restaurant' && spotIsLunch ? PRICE_MIN.rivalRestaurant : 0,
-    ),
-  );
-  return {
-    visits: [...spots, ...parts.flatMap((part) => part.visits)],
-    isComplete: parts.every((part) => part.isComplete),
-  };
+    );
+    list.visits.push(...visits);
+    if (!isComplete) for (const slot of SLOTS[kind]) list.unlisted.add(slot);
+  }
+  return list;
 }

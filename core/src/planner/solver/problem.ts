@@ -1,6 +1,6 @@
 /** The routing problem of one day: the visits to choose from and the minutes between them. */
 import { distanceM, travelMinutes } from '../../geo';
-import type { StopPlace } from '../../model/course';
+import type { Length, StopPlace } from '../../model/course';
 import { clip, visitWindows } from '../opening';
 import { DINNER, LAST_END, LUNCH, STAY_MIN, isCafe, isRestaurant, type Window } from '../rules';
 import { ONE, spotQuota, type Quota, type Slot } from './quota';
@@ -23,6 +23,7 @@ export interface Visit {
 
 export interface Problem {
   start: number;
+  length: Length;
   visits: Visit[];
   /** For each visit, the first visit to the same place. */
   placeOf: number[];
@@ -57,7 +58,7 @@ export function spotVisits(spots: StopPlace[], date: string, start: number): Vis
   return spots.flatMap((place, spot) => visitsTo(place, date, start, { spot, nearSpots: 1 << spot, price: 0 }));
 }
 
-export function buildProblem(visits: Visit[], start: number): Problem {
+export function buildProblem(visits: Visit[], { start, length }: Pick<Problem, 'start' | 'length'>): Problem {
   const ids = visits.map(({ place }) => place.refId);
   const travel = visits.map(() => new Array<number>(visits.length).fill(0));
   for (let a = 0; a < visits.length; a++) {
@@ -65,5 +66,5 @@ export function buildProblem(visits: Visit[], start: number): Problem {
       travel[a]![b] = travel[b]![a] = travelMinutes(distanceM(visits[a]!.place, visits[b]!.place));
     }
   }
-  return { start, visits, placeOf: ids.map((id) => ids.indexOf(id)), travel };
+  return { start, length, visits, placeOf: ids.map((id) => ids.indexOf(id)), travel };
 }
