@@ -16,7 +16,9 @@ async function readText(file: string): Promise<string> {
   if (stats.size > MAX_FILE_MB * 1e6) throw new Error(`${file} is over ${MAX_FILE_MB} MB. Import it in parts.`);
   const bytes = await readFile(file);
   if (!isUtf8(bytes)) throw new Error(`${file} is not UTF-8 text. Save it as UTF-8 and try again.`);
-  return new TextDecoder().decode(bytes);
+  const text = new TextDecoder().decode(bytes);
+  if (/^\s*\[/.test(text)) throw new Error(`${file} is a JSON array. Write one place a line, as jq -c '.[]' does.`);
+  return text;
 }
 
 /** The place, or what is wrong with the line. */
