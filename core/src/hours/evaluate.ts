@@ -5,10 +5,10 @@ import type { Block, Limit, Schedule, Scope, Span } from './schedule';
 import type { Moment } from './token';
 
 /** By month, the latest sunrise and the earliest sunset on Korea's mainland and Jeju. */
-const SUNRISE = [470, 460, 430, 385, 345, 330, 345, 370, 390, 420, 450, 470];
+const SUNRISE = [470, 460, 430, 385, 350, 330, 350, 370, 390, 420, 450, 470];
 const SUNSET = [1030, 1060, 1095, 1120, 1145, 1170, 1160, 1125, 1080, 1040, 1020, 1020];
 /** The latest sunset of a month is at most this much after its earliest. */
-const SUNSET_SPREAD = 75;
+const SUNSET_SPREAD = 70;
 
 /** Of several last orders in one span, those this much before the latest are lunch's, on a day with no break. */
 const MEAL_GAP = 180;

@@ -19,15 +19,16 @@ interface Texts {
   restDays?: string | null;
 }
 
-/** Longer texts are not read. */
-const MAX_TEXT_LENGTH = 2000;
+/** Longer texts are unknown. */
+const MAX_TEXT_LENGTH = 1000;
 /** Room for every distinct text of the national place list. */
 const CACHED_TEXTS = 8192;
 
 /** Seven days with no holiday among them. */
 const PLAIN_WEEK = [11, 12, 13, 14, 15, 16, 17].map((day) => `2027-01-${day}`);
 
-const tokensOf = (text: string): Token[] => (text.length > MAX_TEXT_LENGTH ? [] : joinDayPhrases(tokenise(text)));
+const tokensOf = (text: string): Token[] =>
+  text.length > MAX_TEXT_LENGTH ? [{ kind: 'garbled' }] : joinDayPhrases(tokenise(text));
 
 const readRestDays = memoise(CACHED_TEXTS, (text: string) => parseRestDays(tokensOf(text)));
 

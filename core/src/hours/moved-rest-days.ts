@@ -25,20 +25,22 @@ function movedBeside(rest: DaySet, day: Day, target: DaySet): Truth {
   );
 }
 
+const isHoliday = (set: DaySet): boolean => set.form === 'holiday' || set.form === 'afterHoliday';
+
 export function isHolidayRule(tokens: Token[]): boolean {
-  return has(tokens, 'if') && setsOf(tokens).some((set) => set.form === 'holiday' || set.form === 'afterHoliday');
+  return has(tokens, 'if') && setsOf(tokens).some(isHoliday);
 }
 
 /** `월요일이 공휴일인 경우 그 다음날`: what becomes of the regular rest days on a holiday. */
 export function applyHolidayRule(closed: DaySet[], tokens: Token[]): DaySet[] {
   const condition = tokens.findIndex((token) => token.kind === 'if');
-  const subjects = setsOf(tokens.slice(0, condition)).filter(recurs);
-  const outcome = tokens.slice(condition);
-  // In English the subject follows "if", so a weekday there is no target.
-  const targets = setsOf(tokens.slice(0, condition)).length > 0 ? setsOf(outcome).filter(recurs) : [];
-  const alsoClosed = setsOf(outcome).filter((set) => set.form === 'yearly');
-  const movesForward =
-    has(tokens, 'nextDay', 'nextWorkingDay') || setsOf(outcome).some((set) => set.form === 'afterHoliday');
+  const [before, after] = [setsOf(tokens.slice(0, condition)), setsOf(tokens.slice(condition))];
+  // Korean puts the condition before its "if", and English after it.
+  const [premise, outcome] = before.some(isHoliday) ? [before, after] : [after, before];
+  const subjects = premise.filter(recurs);
+  const targets = outcome.filter(recurs);
+  const alsoClosed = outcome.filter((set) => set.form === 'yearly');
+  const movesForward = has(tokens, 'nextDay', 'nextWorkingDay') || after.some((set) => set.form === 'afterHoliday');
   const opens = movesForward || targets.length > 0 || has(tokens, 'open', 'except', 'none');
   if (!opens) return [...closed, ...subjects.map((set) => within([HOLIDAYS], set))];
 

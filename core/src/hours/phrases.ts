@@ -1,4 +1,4 @@
-import { festivalDays, type FestivalPart, HOLIDAYS, inWeeks, perhaps } from './day-set';
+import { festivalDays, type FestivalPart, HOLIDAYS, inWeeks, perhaps, WORKING_DAYS } from './day-set';
 import { isA, type Token } from './token';
 
 type FestivalToken = Extract<Token, { kind: 'festival' }>;
@@ -60,6 +60,9 @@ const isNamedSeason = (token: Token | undefined): boolean => token?.kind === 'wh
 const isMonths = (token: Token | undefined): boolean =>
   token?.kind === 'when' && token.set.axis === 'season' && !isNamedSeason(token);
 
+const isWorkingWeek = (token: Token | undefined): boolean =>
+  token?.kind === 'when' && token.set.form === 'weekly' && token.set.size >= 4 * 52;
+
 /** `하절기(3월~10월)`, `평일(화~금)`: a name gives way to the days that spell it out. */
 function dropGlossedNames(tokens: Token[]): Token[] {
   return tokens.filter((token, i) => {
@@ -67,6 +70,7 @@ function dropGlossedNames(tokens: Token[]): Token[] {
     while (isA(tokens[next], 'list') && isNamedSeason(tokens[next + 1])) next += 2;
     const gloss = tokens[isA(tokens[next], '(') ? next + 1 : next];
     if (isNamedSeason(token)) return !isMonths(gloss) && !(isA(tokens[i - 1], '(') && isMonths(tokens[i - 2]));
+    if (token.kind === 'when' && token.set === WORKING_DAYS && isWorkingWeek(tokens[i + 1])) return false;
     const isWeekly = (other: Token | undefined): boolean => other?.kind === 'when' && other.set.form === 'weekly';
     return !(isWeekly(token) && isWeekly(gloss) && endOfBracketedDays(tokens, i + 1) > 0);
   });

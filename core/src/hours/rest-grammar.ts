@@ -1,4 +1,4 @@
-import { type DaySet, OTHERWISE, perhaps, recurs, within, without } from './day-set';
+import { type DaySet, EVERY_DAY, OTHERWISE, perhaps, recurs, within, without } from './day-set';
 import { applyHolidayRule, isHolidayRule } from './moved-rest-days';
 import { endOfBracketedDays } from './phrases';
 import { has, isA, setsOf, type Token } from './token';
@@ -78,10 +78,13 @@ function applyExcluding(closed: DaySet[], tokens: Token[]): DaySet[] {
   const [before, after] = [daysListed(tokens.slice(0, at)), daysListed(tokens.slice(at))];
   const [excluded, ...others] = before.reverse();
   if (!excluded) return exceptFromLast(closed, after);
+  if (after.length === 0)
+    return [...closed, ...others, without([excluded], has(tokens, 'closed') ? EVERY_DAY : perhaps(EVERY_DAY))];
   return [...closed, ...others, ...after.map((set) => without([excluded], set))];
 }
 
 function exceptFromLast(closed: DaySet[], exceptions: DaySet[]): DaySet[] {
+  if (closed.length === 0 && exceptions.length > 0) return [perhaps(EVERY_DAY)];
   return closed.map((set, i) => (i === closed.length - 1 ? without(exceptions, set) : set));
 }
 
@@ -95,9 +98,13 @@ function namesOpenDays(tokens: Token[]): boolean {
 
 function applyClause(closed: DaySet[], clause: Clause): DaySet[] {
   const tokens = clause.tokens.filter((token) => token.kind !== 'until');
+  if (has(tokens, 'garbled')) return [...closed, perhaps(EVERY_DAY)];
+  if (has(tokens, 'suspended')) return [...closed, EVERY_DAY];
   if (isHolidayRule(tokens)) return applyHolidayRule(closed, tokens);
   if (has(tokens, 'excluding')) return applyExcluding(closed, tokens);
   const days = daysListed(tokens);
+  // A weekly rest day that cannot be read could be any day.
+  if (has(tokens, 'weekly') && days.length === 0 && !clause.aside && closed.length === 0) return [perhaps(EVERY_DAY)];
   if (has(tokens, 'except')) return exceptFromLast(closed, days);
   if (namesOpenDays(tokens)) {
     if (has(tokens, 'word')) return clause.aside ? closed : [...closed, ...days.map(perhaps)];

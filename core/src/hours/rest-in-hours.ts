@@ -6,6 +6,7 @@ const isTime = (token: Token | undefined): boolean => isA(token, 'range', 'clock
 /** How many tokens at the start of a run without times speak of rest days. Days that lead to times do not. */
 function restLength(run: Token[], leadsToTime: boolean): number {
   if (isHolidayRule(run) && !leadsToTime) return run.length;
+  if (has(run, 'suspended') && !leadsToTime) return run.length;
   const end = leadsToTime ? run.map(({ kind }) => kind).lastIndexOf('closed') + 1 : run.length;
   const words = run.slice(0, end);
   return has(words, 'closed') && has(words, 'when') && !has(words, 'break', 'sometimes') ? end : 0;

@@ -1,5 +1,6 @@
 import type { DaySet } from './day-set';
-import type { Token } from './token';
+import type { Scope } from './schedule';
+import { isA, type Token } from './token';
 
 export type Role = 'break' | 'lunch' | 'entry' | 'until';
 
@@ -18,6 +19,19 @@ export interface Statement {
 }
 
 export const LODGING = 'lodging';
+
+export function scopeOf(headings: Heading[]): Scope {
+  const scope: Scope = { season: [], days: [] };
+  for (const heading of headings) if (heading.axis !== 'facility') scope[heading.axis] = heading.sets;
+  return scope;
+}
+
+export const facilityOf = (headings: Heading[]): string =>
+  headings.map((heading) => (heading.axis === 'facility' ? heading.name : '')).join('');
+export const hasDays = (statement: Statement): boolean =>
+  statement.headings.some((heading) => heading.axis !== 'facility');
+export const isNamed = (statement: Statement): boolean => facilityOf(statement.headings) !== '';
+export const daysOf = ({ headings }: Statement): DaySet[] => Object.values(scopeOf(headings)).flat();
 
 function addHeading(headings: Heading[], token: Token): void {
   const last = headings[headings.length - 1];
@@ -71,6 +85,7 @@ export function splitStatements(tokens: Token[]): Statement[] {
         break;
       case '[':
         if (pending.sections === 0 && pending.headings.length > 0) pending = nothing();
+        if (isA(tokens[i - 1], 'entry', 'break')) pending.role = null;
         inNote = false;
         break;
       case ']':

@@ -19,6 +19,7 @@ export type Keyword =
   | 'until'
   | 'lodging'
   | 'closed'
+  | 'suspended'
   | 'neverClosed'
   | 'open'
   | 'none'

@@ -9,7 +9,7 @@ const numbersIn = (text: string): number[] => (text.match(/\d+/g) ?? []).map(Num
 // Weekdays. A lone syllable is a weekday only outside a word: 수 is Wednesday, but not in 수영장.
 const KOREAN_DAYS = '일월화수목금토';
 const ENGLISH_DAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-const SHORT_DAYS = `(?<![가-힣\\d]|[할될을릴] )(?!일일)[${KOREAN_DAYS}]{1,6}(?:요일?|(?![가-힣])(?! (?:있|없|때|경우))|(?=휴무|휴관|은|는))`;
+const SHORT_DAYS = `(?<![가-힣\\d]|[할될을릴] )(?!일일)[${KOREAN_DAYS}]{1,6}(?:요일?|(?![가-힣])(?! (?:있|없|때|경우)| ?\\d ?회(?!차))|(?=휴무|휴관|은|는))`;
 const ENGLISH_DAY = String.raw`\b(?:sun|mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?)(?:days?)?\b\.?`;
 const WEEKDAY = `(?:[${KOREAN_DAYS}] ?요일|${SHORT_DAYS}|${ENGLISH_DAY})`;
 const WEEKDAY_PARTS = new RegExp(`[${KOREAN_DAYS}]|${ENGLISH_DAYS.join('|')}|[~-]|부터|to|through`, 'g');
@@ -34,7 +34,7 @@ function readWeekdays(text: string): Token[] {
 const ORDINALS = ['첫|first', '둘|두|second', '셋|세|third', '넷|네|fourth', '다섯|fifth'].map(
   (word) => new RegExp(word),
 );
-const WEEK = String.raw`(?:첫|둘|두|셋|세|넷|네|다섯) ?(?:번 ?)?[째쨰](?: ?주)?|첫 ?주|마지막 ?주?(?= ?[일월화수목금토,·])|(?<!\d)(?:[1-5] ?[,·/] ?)*[1-5] ?(?:번 ?째|째|번|주차?)(?: ?주)?|\b(?:first|second|third|fourth|fifth|last|[1-5](?:st|nd|rd|th))\b(?! (?:day|week|order|entr|admi|tick|floor))`;
+const WEEK = String.raw`(?:첫|둘|두|셋|세|넷|네|다섯) ?(?:번 ?)?[째쨰재](?: ?주)?|첫 ?주|마지막 ?주?(?= ?[일월화수목금토,·])|(?<!\d)(?:[1-5] ?[,·/] ?)*[1-5] ?(?:번 ?째|째|번|주[차째]?)(?: ?주)?|\b(?:first|second|third|fourth|fifth|last|[1-5](?:st|nd|rd|th))\b(?! (?:day|week|order|entr|admi|tick|floor))`;
 
 function readWeeks(text: string): Token[] {
   if (/마지막|last/.test(text)) return [{ kind: 'weeks', weeks: [sets.LAST_WEEK] }];
@@ -96,7 +96,7 @@ export const DATE_LEXEMES: Lexeme[] = [
   named('(?:대체|임시) ?공?휴일', sets.perhaps(sets.HOLIDAYS)),
   named(HOLIDAY, sets.HOLIDAYS),
   named('말일|마지막 ?날', sets.MONTH_ENDS),
-  named('(?<!정기 ?)휴일', sets.DAYS_OFF),
+  named('(?<!정기 ?|요일 |하는 )휴일', sets.DAYS_OFF),
   festival(
     String.raw`(?:day of )?(?:seollal|lunar new year(?:'s)?(?: day)?)(?: \((?:lunar|korean)[^)]*\))?`,
     'seollal',

@@ -3,8 +3,9 @@ import type { Keyword, Lexeme, Mark } from '../token';
 const WORDS: [Keyword | Mark, string][] = [
   [
     'neverClosed',
-    '(?:연중|년중)? ?무휴|휴[무관]일? ?없[음이]|쉬는 ?날 ?없[음이]|open all year(?:[ -]round)?|n/a|365일',
+    '(?:연중|년중)? ?무휴|휴[무관장]일? ?없[음이]|쉬는 ?날 ?없[음이]|open all year(?:[ -]round)?|n/a|365일',
   ],
+  ['suspended', '(?:^|일반인? ?)비공개|휴[무관업장] ?중(?:[이입으]|(?![가-힣]))|폐업|temporarily closed'],
   [
     'always',
     String.raw`(?<![평비해])[상항]시(?! ?(?:예약|변동|접수))|24 ?시간|[연년]중 ?개방|제한 ?없음|24 ?h(?:ou)?rs?|24/7|always open`,
