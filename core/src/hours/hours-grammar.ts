@@ -58,6 +58,7 @@ function addLimit(reading: Reading, statement: Statement, kind: Limit['kind'], v
 /** The role of a time that names none but goes on from a limit: `준비시간 평일 15:00~17:00, 주말 16:00~17:00`. */
 function roleOf(statement: Statement, previous: WrittenLimit | null): TimeRole {
   if (statement.role || !previous || isNamed(statement)) return statement.role;
+  if (statement.value.kind !== previous.statement.value.kind) return null;
   const continues = !hasDays(statement) || hasDays(previous.statement) || statement.value.kind === 'clock';
   return continues ? previous.limit.kind : null;
 }

@@ -36,7 +36,10 @@ function blocksLimitedBy({ limit, statement, after }: WrittenLimit, { blocks, se
   if (after !== section.at(-1) || (statement.inBrackets && !statement.inNote)) return [after];
   // The last order of a short Sunday is not that of the days that go on for hours more.
   const fits = (block: Block): boolean =>
-    limit.kind === 'break' || statement.inNote || closingOf(block) <= closingOf(after) + 120;
+    limit.kind === 'break' ||
+    statement.inNote ||
+    block.facility !== after.facility ||
+    closingOf(block) <= closingOf(after) + 120;
   return section.filter((block) => block === after || (lacksKind(block) && fits(block)));
 }
 

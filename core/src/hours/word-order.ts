@@ -1,5 +1,5 @@
 import { endOfBracketedDays } from './phrases';
-import { isA, type Token } from './token';
+import { has, isA, type Token } from './token';
 
 const isTime = (token: Token | undefined): boolean => isA(token, 'range', 'clock');
 
@@ -39,17 +39,20 @@ function startOfTimes(tokens: Token[], end: number, kind: 'range' | 'clock'): nu
 /** `20:30 라스트오더` becomes `라스트오더 20:30`, and likewise for breaks and closing times. */
 function putRolesFirst(tokens: Token[]): Token[] {
   const ordered: Token[] = [];
+  const followsOnlyRange = (): boolean => !has(ordered.slice(0, -1), 'range');
   tokens.forEach((token, i) => {
     const shuts = isA(token, 'closed', 'except');
     let start = ordered.length;
     if (isA(token, 'entry', 'until')) {
       const bound = isA(ordered[startOfTimes(ordered, start, 'clock') - 1], 'entry');
       if (!bound) start = startOfTimes(ordered, start, 'clock');
+      const endsOwnLine =
+        isA(ordered.at(-1), 'range') && isA(ordered.at(-2), 'line', '(') && isA(tokens[i + 1], 'line', ')');
+      if (token.kind === 'entry' && endsOwnLine && !followsOnlyRange()) start = startOfTimes(ordered, start, 'range');
     } else if (isA(token, 'break', 'lunch', 'closed', 'except')) {
       const next = tokens.slice(i + 1, i + 6).find((later) => !isA(later, 'when', 'list', '('));
       const leadsTimes = isA(next, 'range', 'none') && !shuts;
-      const followsOnlyRange = !ordered.slice(0, -1).some((earlier) => earlier.kind === 'range');
-      if (!leadsTimes && (shuts || !followsOnlyRange)) start = startOfTimes(ordered, start, 'range');
+      if (!leadsTimes && (shuts || !followsOnlyRange())) start = startOfTimes(ordered, start, 'range');
     }
     ordered.splice(
       start,

@@ -12,7 +12,7 @@ const NEXT_DAY = String.raw`(?:\(?(?:익일|다음 ?날|명일|(?:the )?(?:next|
 /** `1800`, `18.00` and `18` are times only beside a sure one. */
 const BARE = String.raw`(?<![\d:.])\d{1,2}(?:\.?[0-5]0)?(?![\d:.]| ?[월일회부분인명층번])`;
 const HOUR = String.raw`(?<![\d:.-])(?:09|1\d|2[0-4])(?![\d:.-]| ?[월일회부분인명층번세])`;
-const TO = String.raw` ?(?:~+|-|부터 ?~?|에서|to|until) ?(?:${NEXT_DAY} ?)?`;
+const TO = String.raw` ?(?:~+|-(?: ?-)?|부터 ?~?|에서|to|until) ?(?:${NEXT_DAY} ?)?`;
 const END = `(?:${CLOCK}|${SUN})`;
 const RANGE = String.raw`(?:${END}${TO}(?:${END}|${BARE})|${BARE} ?~ ?${CLOCK}|${BARE}-${SPOKEN}|${HOUR} ?[~-] ?${HOUR})(?!\d| ?~ ?\d)(?: ?${NEXT_DAY}(?! ?\d))?(?: ?까지)?`;
 
