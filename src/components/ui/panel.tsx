@@ -1,0 +1,3 @@
+import { styled, YStack } from 'tamagui';
+
+export const Panel = styled(YStack, { bg: '$card', rounded: 16, boxShadow: '0 1px 4px $shadowColor' });
