@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { hoursOn, restDaysKnown } from '../src/hours';
 import { addDays } from '../src/time';

@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY } from '../time';
 import type { Day } from './calendar';
-import { type DaySet, MAYBE, NO, type Truth, YES } from './day-set';
+import { type DaySet, NO, type Truth, YES } from './day-set';
 import type { Block, Limit, Schedule, Scope, Span } from './schedule';
 import type { Moment } from './token';
 
@@ -59,16 +59,19 @@ function merged(spans: Span[]): Span[] {
 }
 
 function withoutBreak(spans: Span[], start: number, end: number): Span[] {
-  return [-MINUTES_PER_DAY, 0, MINUTES_PER_DAY].reduce(
-    (left, shift) =>
-      left
-        .flatMap(({ from, to }) => [
-          { from, to: Math.min(to, start + shift) },
-          { from: Math.max(from, end + shift), to },
-        ])
-        .filter(({ from, to }) => from < to),
-    spans,
-  );
+  if (end <= start) return withoutBreak(spans, start, end + MINUTES_PER_DAY);
+  const left: Span[] = [];
+  for (const span of spans) {
+    let { from } = span;
+    // A break recurs daily, so yesterday's and tomorrow's can cut a span that touches midnight.
+    for (const shift of [-MINUTES_PER_DAY, 0, MINUTES_PER_DAY]) {
+      if (end + shift <= from || start + shift >= span.to) continue;
+      if (from < start + shift) left.push({ from, to: start + shift });
+      from = end + shift;
+    }
+    if (from < span.to) left.push({ from, to: span.to });
+  }
+  return left;
 }
 
 /** A last entry before opening is after midnight, or an afternoon's `5시`. */
@@ -105,8 +108,8 @@ function spansOf(block: Block, day: Day): Span[] {
     const [closing = 0] = rule.times;
     if (last && closing > last.from) last.to = truth === YES ? closing : Math.min(last.to, closing);
   }
-  for (const { from, to } of limits('break').flatMap(({ rule }) => rule.breaks)) {
-    spans = withoutBreak(spans, minutesOn(from, day), minutesOn(to, day));
+  for (const { rule } of limits('break')) {
+    for (const { from, to } of rule.breaks) spans = withoutBreak(spans, minutesOn(from, day), minutesOn(to, day));
   }
   const times = limits('entry').flatMap(({ rule }) => rule.times);
   return spans.map((span, i) => withLastEntry(span, times, i === spans.length - 1));
@@ -123,19 +126,19 @@ function intersect(these: Span[], those: Span[]): Span[] {
   );
 }
 
+const orUnknown = (spans: Span[]): Span[] | null => (spans.length > 0 ? spans : null);
+
 /** The hours common to every reading, or null when they share none. */
-function common(readings: Span[][]): Span[] | null {
-  const spans = readings.reduce(intersect);
-  return spans.length > 0 ? spans : null;
-}
+const common = (readings: Span[][]): Span[] | null => orUnknown(readings.reduce(intersect));
 
 /** A facility's spans: none on a day that its hours leave out, and null if it is unsure whether they do. */
 function facilityOn(blocks: Block[], day: Day): Span[] | null {
   const holding = inForce(blocks, day);
-  if (holding.length === 0) return [];
+  const [first] = holding;
+  if (!first) return [];
   // A vague season that stands beside other seasons takes the months that they leave.
   const fillsYear = blocks.length > 1 && blocks.every(({ scope }) => scope.season.length > 0);
-  if (holding.length === 1 && holding[0]?.truth === MAYBE && !fillsYear) return null;
+  if (holding.length === 1) return first.truth === YES || fillsYear ? orUnknown(spansOf(first.rule, day)) : null;
   const readings = holding.map(({ rule }) => spansOf(rule, day));
   const shifts = readings.flat().sort((a, b) => a.from - b.from);
   const areShifts =
