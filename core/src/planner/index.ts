@@ -14,4 +14,4 @@ export { buildPlaceIndex, type PlaceIndex } from './places/place-index';
 export { likelyStops, reachBoxes } from './places/sync-hints';
 export { planDay } from './plan-day';
 export { dayTotals, retime } from './retime';
-export { DEFAULT_START } from './rules';
+export { DEFAULT_START, SWAP_REACH_M } from './rules';

@@ -1,0 +1,28 @@
+import type { Course } from '@kfan/core';
+import { downloadCoursePhotos } from '@/lib/course-photos';
+import { savedCourses, storeCourse, type SavedCourse } from '@/lib/saved-courses';
+import { tryStoring } from '@/lib/try-storing';
+import { setDraft, useDrafts } from '@/store/use-drafts';
+import { knownRate } from './use-rate';
+import { useRecord } from './use-records';
+
+/** A course by id, saved or draft. */
+export function useCourse(id: string): { course?: Course; saved?: SavedCourse } {
+  const saved = useRecord(savedCourses, id);
+  const draft = useDrafts((drafts) => drafts[id]);
+  return { course: saved?.course ?? draft, saved };
+}
+
+/** Stores the course, then fetches its photos. On a full disk it tells the fan, changes nothing and answers false. */
+export function saveCourse(course: Course): boolean {
+  if (!tryStoring(() => storeCourse(course, knownRate()))) return false;
+  useDrafts.setState({ [course.id]: undefined });
+  void downloadCoursePhotos(course.id);
+  return true;
+}
+
+/** Replaces a course with its edit, wherever it is kept. */
+export function updateCourse(course: Course): void {
+  if (savedCourses.get(course.id)) saveCourse(course);
+  else setDraft(course);
+}
