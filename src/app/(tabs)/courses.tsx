@@ -1,0 +1,1 @@
+export { MyCoursesScreen as default } from '@/components/my-courses/my-courses-screen';

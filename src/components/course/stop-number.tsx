@@ -1,0 +1,40 @@
+import type { Stop } from '@kfan/core';
+import type { ReactElement } from 'react';
+import { View } from 'tamagui';
+import { Txt } from '@/components/ui/txt';
+
+export const NUMBER_SIZE = 28;
+
+/** A stop's number, the same on the timeline and the map: pink for a fan spot. */
+export function StopNumber({
+  stop,
+  size = NUMBER_SIZE,
+}: {
+  stop: Pick<Stop, 'order' | 'kind'>;
+  size?: number;
+}): ReactElement {
+  const fanSpot = stop.kind === 'fanspot';
+  return (
+    <View
+      width={size}
+      height={size}
+      rounded={size / 2}
+      bg={fanSpot ? '$accent' : '$color'}
+      borderWidth={2}
+      borderColor="$card"
+      items="center"
+      justify="center"
+      shrink={0}
+    >
+      <Txt
+        kind="row"
+        fontSize={size * 0.46}
+        fontWeight="700"
+        color={fanSpot ? '$onAccent' : '$card'}
+        allowFontScaling={false}
+      >
+        {stop.order}
+      </Txt>
+    </View>
+  );
+}

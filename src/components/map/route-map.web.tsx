@@ -1,0 +1,2 @@
+// react-native-maps has no web version.
+export { RouteSketch as RouteMap } from './route-sketch';

@@ -1,0 +1,79 @@
+import { titleById } from '@kfan/core';
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { View, YStack } from 'tamagui';
+import { TitleCover } from '@/components/discover/title-cover';
+import { RoundButton } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Panel } from '@/components/ui/panel';
+import { Tap } from '@/components/ui/tap';
+import { Txt } from '@/components/ui/txt';
+import { useFormat } from '@/hooks/use-format';
+import { useStampCount } from '@/hooks/use-stamp-count';
+import type { SavedCourse } from '@/lib/saved-courses';
+
+const SWIPE_WIDTH = 120;
+
+type Props = { saved: SavedCourse; onDelete: (saved: SavedCourse) => void };
+
+export function CourseRow({ saved, onDelete }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const stamps = useStampCount(saved.id);
+  const swipeable = useRef<SwipeableMethods>(null);
+  const dragged = useRef(false);
+  const { course } = saved;
+  const title = titleById(course.titleId);
+  const name = format.text(course.titleNames);
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeable}
+      containerStyle={{ overflow: 'visible', marginBottom: 10 }}
+      rightThreshold={SWIPE_WIDTH * 0.8}
+      renderRightActions={() => (
+        <View width={SWIPE_WIDTH} items="center" justify="center">
+          <Icon of={Trash} size={24} color="accent" />
+        </View>
+      )}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
+      onSwipeableOpen={() => {
+        // The list reuses this row for another course.
+        swipeable.current?.reset();
+        onDelete(saved);
+      }}
+    >
+      <Panel flexDirection="row" items="center" overflow="hidden" pr={6}>
+        <Tap
+          testID="saved-course"
+          // In a browser, letting go of a drag also counts as a tap.
+          onPressIn={() => (dragged.current = false)}
+          onPress={() => !dragged.current && router.push(`/course/${saved.id}`)}
+          style={{ flex: 1, flexDirection: 'row' }}
+        >
+          <View width={92} minH={96}>
+            {title && <TitleCover title={title} textSize={13} />}
+          </View>
+          <YStack flex={1} p={12} pr={4} gap={2} justify="center">
+            <Txt kind="row">{name}</Txt>
+            <Txt
+              kind="small"
+              color="$accent"
+              fontWeight="600"
+            >{`${format.text(course.cityNames)} · ${format.date(course.date)}`}</Txt>
+            <Txt kind="small">{`${t('course.stops', { count: course.stops.length })} · ${t('myCourses.stamps', { count: stamps })}`}</Txt>
+          </YStack>
+        </Tap>
+        <RoundButton
+          icon={Trash}
+          tone="quiet"
+          label={t('myCourses.deleteCourse', { name })}
+          onPress={() => onDelete(saved)}
+        />
+      </Panel>
+    </ReanimatedSwipeable>
+  );
+}

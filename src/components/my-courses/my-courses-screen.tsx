@@ -1,0 +1,52 @@
+import { inKorea } from '@kfan/core';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { TabPage, useTabListPadding } from '@/components/ui/page';
+import { useNow } from '@/hooks/use-now';
+import { useRecords } from '@/hooks/use-records';
+import { savedCourses, upcomingFirst, type SavedCourse } from '@/lib/saved-courses';
+import { tryStoring } from '@/lib/try-storing';
+import { CourseRow } from './course-row';
+
+const UNDO_MS = 8000;
+
+export function MyCoursesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const padding = useTabListPadding();
+  const courses = upcomingFirst(useRecords(savedCourses), inKorea(useNow()).date);
+
+  function remove(saved: SavedCourse): void {
+    savedCourses.remove(saved.id);
+    const undo = (): void => {
+      if (tryStoring(() => savedCourses.put(saved))) toast.dismiss(saved.id);
+    };
+    toast(t('myCourses.deleted'), {
+      id: saved.id,
+      duration: UNDO_MS,
+      action: <Button small tone="soft" label={t('common.undo')} onPress={undo} />,
+    });
+  }
+
+  return (
+    <TabPage title={t('tabs.courses')}>
+      <FlashList
+        data={courses}
+        keyExtractor={(saved) => saved.id}
+        renderItem={({ item }) => <CourseRow saved={item} onDelete={remove} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={padding}
+        ListEmptyComponent={
+          <EmptyState icon={Route} title={t('myCourses.empty')} hint={t('myCourses.emptyHint')}>
+            <Button label={t('common.findTitle')} onPress={() => router.navigate('/')} />
+          </EmptyState>
+        }
+      />
+    </TabPage>
+  );
+}
