@@ -5,9 +5,6 @@ import type { SourceSettings } from '../sources/settings';
 import type { Db } from '../store/database';
 import type { Monitor, SourceName } from './health';
 
-/** The longest that one request waits for all its sources together. */
-export const WAIT_MS = 1500;
-
 const FIRST_PAUSE_MS = 60_000;
 const LONGEST_PAUSE_MS = 60 * 60_000;
 const KEEP_MS = 14 * 86_400_000;
@@ -68,6 +65,7 @@ interface CacheOptions {
   monitor: Monitor;
   now: () => Date;
   signal: AbortSignal;
+  waitMs: number;
 }
 
 /** Makes a `Question.fetch` from a call whose answer is always the issue asked for. */
@@ -80,7 +78,7 @@ function issueId(issue: Issue): string {
 }
 
 /** The newest good answer on each subject, in memory over SQLite. A failure never replaces one. */
-export function createCache({ db, settings, monitor, now, signal }: CacheOptions): Cache {
+export function createCache({ db, settings, monitor, now, signal, waitMs }: CacheOptions): Cache {
   const select = db.prepare<[string], Stored & { value: string }>(
     'SELECT issue, value, fetched_at AS fetchedAt FROM live_answers WHERE key = ?',
   );
@@ -141,7 +139,7 @@ export function createCache({ db, settings, monitor, now, signal }: CacheOptions
     if (entry.stored?.issue !== wanted) {
       if (!entry.fetching && now().getTime() >= entry.pausedUntil) startRefresh(entry, question);
       // Nobody waits for a fetch that is already overdue. It goes on, and fills the cache when it ends.
-      const left = Math.min(askedAt, entry.fetching?.startedAt ?? -Infinity) + WAIT_MS - performance.now();
+      const left = Math.min(askedAt, entry.fetching?.startedAt ?? -Infinity) + waitMs - performance.now();
       if (left > 0) await Promise.race([entry.fetching?.done, delay(left, undefined, { ref: false })]);
     }
     if (!entry.stored) return null;

@@ -25,6 +25,7 @@ import type { Lookup } from './lookup';
 
 export { sourceStatesSchema, type SourceStates } from './health';
 
+const WAIT_MS = 1500;
 const TICK_MS = 60_000;
 
 export type CourseLiveData = Journey & { forecast: Forecast | null; sample: boolean };
@@ -45,14 +46,16 @@ export interface LiveDataOptions {
   env: Env;
   now: () => Date;
   log: Log;
+  /** The longest that one request waits for all its sources together. */
+  waitMs?: number;
 }
 
-export function createLiveData({ db, env, now, log }: LiveDataOptions): LiveData {
+export function createLiveData({ db, env, now, log, waitMs = WAIT_MS }: LiveDataOptions): LiveData {
   const settings = sourceSettings(env);
   const closing = new AbortController();
   const { signal } = closing;
   const monitor = createMonitor(settings, now, log);
-  const cache = createCache({ db, settings, monitor, now, signal });
+  const cache = createCache({ db, settings, monitor, now, signal, waitMs });
   const gateway = createGateway({ db, endpoint: settings.gateway, now, signal });
   const bank = createCaller({ db, endpoint: settings.bank, now, signal });
   const dailySync = createDailySync({ db, env, now, signal }, monitor);

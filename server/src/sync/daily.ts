@@ -1,6 +1,6 @@
 import { inKorea } from '@kfan/core';
 import type { Monitor } from '../live/health';
-import { syncPlaces, type SyncOptions } from './index';
+import { problemIn, syncPlaces, type SyncOptions } from './index';
 
 const RETRY_MS = 3_600_000;
 
@@ -19,7 +19,7 @@ export function createDailySync(options: SyncOptions, monitor: Monitor): DailySy
   async function run(today: string): Promise<void> {
     try {
       const { outcome, stages } = await syncPlaces(options);
-      const failure = stages.find((stage) => stage.failure && stage.failure.reason !== 'quota')?.failure;
+      const failure = problemIn(stages);
       if (failure) monitor.failed('tourism', failure);
       if (outcome === 'complete' || outcome === 'quota') {
         finishedOn = today;

@@ -1,8 +1,10 @@
-import { buildPlaceIndex, catalogue, likelyStops } from '@kfan/core';
+import { buildPlaceIndex, likelyStops, reachBoxes } from '@kfan/core';
 import { fetchOpening, fetchPhotos } from '../sources/tourism';
 import { amend, type SyncContext } from './context';
 import { distinctPhotos } from './photos';
 import type { Step } from './steps';
+
+const PHOTOS_PER_PLACE = 6;
 
 export interface Wanted {
   contentId: string;
@@ -14,9 +16,7 @@ export interface Wanted {
 /** The listed places that are worth a call each: fan spots first, then the likeliest stops. */
 export function wantedPlaces({ db, store }: SyncContext): Wanted[] {
   const modifiedOf = db.prepare<[string], string>('SELECT modified FROM sync_listings WHERE content_id = ?').pluck();
-  const index = buildPlaceIndex([...store.all()].filter((place) => !place.withdrawn));
-  const ids = new Set([...catalogue.spots.flatMap((spot) => spot.contentId ?? []), ...likelyStops(index)]);
-  return [...ids].flatMap((contentId) => {
+  return likelyStops(buildPlaceIndex(store.within(reachBoxes()))).flatMap((contentId) => {
     const modified = modifiedOf.get(contentId);
     const contentTypeId = store.get(contentId)?.contentTypeId;
     return modified !== undefined && contentTypeId ? { contentId, contentTypeId, modified } : [];
@@ -41,11 +41,12 @@ export function photoSteps({ store, gateway }: SyncContext, wanted: Wanted[]): S
     version: modified,
     async fetch() {
       const photos = await fetchPhotos(gateway, contentId);
-      // The main photo comes with the list, and need not be among these.
       return () =>
-        amend(store, contentId, (place) => ({
-          photos: photos.length > 0 ? distinctPhotos([...place.photos.slice(0, 1), ...photos]) : place.photos,
-        }));
+        amend(store, contentId, (place) => {
+          // The main photo comes with the list, and need not be among these.
+          const withMain = distinctPhotos([...place.photos.slice(0, 1), ...photos]);
+          return photos.length > 0 ? { photos: withMain.slice(0, PHOTOS_PER_PLACE) } : {};
+        });
     },
   }));
 }

@@ -43,11 +43,14 @@ function withdraw({ db, store }: SyncContext, contentId: string): void {
   amend(store, contentId, () => ({ withdrawn: true }));
 }
 
+function lastListed({ db }: SyncContext, district: string): string[] {
+  return db.prepare<[string], string>('SELECT content_id FROM sync_listings WHERE district = ?').pluck().all(district);
+}
+
 function writeDistrict(context: SyncContext, district: string, listings: Listing[]): void {
   const { db, store } = context;
-  const before = db.prepare<[string], string>('SELECT content_id FROM sync_listings WHERE district = ?').pluck();
   const record = db.prepare('REPLACE INTO sync_listings (content_id, district, modified) VALUES (?, ?, ?)');
-  const known = before.all(district);
+  const known = lastListed(context, district);
   const listed = new Set(listings.map((listing) => listing.contentId));
 
   for (const listing of listings) {
@@ -68,8 +71,9 @@ export function districtSteps(context: SyncContext): Step[] {
     async fetch() {
       const listings = await fetchDistrict(context.gateway, district);
       // Rows that shift between two pages show as a repeat, and another row is then missing.
-      if (new Set(listings.map(({ contentId }) => contentId)).size < listings.length)
-        throw new SourceFailure('partial');
+      const shifted = new Set(listings.map(({ contentId }) => contentId)).size < listings.length;
+      const emptied = listings.length === 0 && lastListed(context, district).length > 0;
+      if (shifted || emptied) throw new SourceFailure('partial');
       return () => writeDistrict(context, district, listings);
     },
   }));

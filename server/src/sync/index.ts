@@ -58,10 +58,16 @@ async function runStages(context: SyncContext, run: RunStage): Promise<StageRepo
   return stages;
 }
 
+/** The first failure that needs attention. A spent quota is routine, and applying for a language is optional. */
+export function problemIn(stages: StageReport[]): SourceFailure | null {
+  const isExpected = ({ stage, failure }: StageReport): boolean =>
+    failure?.reason === 'quota' || (failure?.reason === 'keyRefused' && stage.startsWith('names'));
+  return stages.find((stage) => stage.failure && !isExpected(stage))?.failure ?? null;
+}
+
 function outcomeOf(stages: StageReport[]): SyncReport['outcome'] {
-  const reasons = stages.flatMap((stage) => stage.failure?.reason ?? []);
-  if (reasons.length === 0) return 'complete';
-  return reasons.every((reason) => reason === 'quota') ? 'quota' : 'failed';
+  if (problemIn(stages)) return 'failed';
+  return stages.some((stage) => stage.failure?.reason === 'quota') ? 'quota' : 'complete';
 }
 
 /**

@@ -1,14 +1,12 @@
 import type { Photo } from '@kfan/core';
 import { secureUrl } from '../sources/tourism';
 
-const PHOTOS_PER_PLACE = 6;
-
-/** The first few photos, each once. Where a photo is repeated, a known licence is kept. */
+/** Each photo once. Where a photo is repeated, a known licence is kept. */
 export function distinctPhotos(photos: Photo[]): Photo[] {
   const byUrl = new Map<string, Photo>();
   for (const photo of photos) {
     const url = secureUrl(photo.url);
     if (!byUrl.get(url)?.licence) byUrl.set(url, { ...photo, url });
   }
-  return [...byUrl.values()].slice(0, PHOTOS_PER_PLACE);
+  return [...byUrl.values()];
 }

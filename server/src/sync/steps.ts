@@ -65,9 +65,10 @@ export async function runSteps(steps: Step[], { db, signal, onStep }: StepOption
         stopped = true;
         throw error;
       }
+      // A place with no details stays due, and does not hold up those behind it.
+      if (error.reason === 'empty') return;
       tally.failure = error;
-      // A few places with no details must not hold up all those behind them.
-      if (error.reason !== 'empty') stopped ||= !error.passing || ++failuresInARow >= FAILURES_IN_A_ROW;
+      stopped ||= !error.passing || ++failuresInARow >= FAILURES_IN_A_ROW;
     }
   }
 
