@@ -1,0 +1,1 @@
+export { FourCutScreen as default } from '@/components/cards/four-cut-screen';
