@@ -10,7 +10,7 @@ export function usePhotoPicker(): { picking: boolean; pick: (limit: number) => P
 
   async function pick(limit: number): Promise<string[]> {
     setPicking(true);
-    const photos = await pickPhotos(limit).catch(() => [undefined]);
+    const photos = await pickPhotos(limit).catch((): (string | undefined)[] => [undefined]);
     setPicking(false);
     if (photos.includes(undefined)) toast.error(t('picker.unreadable'));
     return photos.filter((uri) => uri !== undefined);
