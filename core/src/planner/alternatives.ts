@@ -66,13 +66,13 @@ function* nearbyFillers(
   const taken = course.flatMap(({ refId }) => index.byId(refId)?.place ?? []);
   const suitedKinds = (['sight', 'restaurant', 'cafe'] as const).filter((kind) => suits({ kind }));
   const ranked = index
-    .within(gap.old, SWAP_REACH_M)
-    .filter(({ filler }) => suitedKinds.includes(filler.place.kind))
-    .map(({ filler: { place, price }, metres }) => ({
-      place,
-      isOtherKind: Number(place.kind !== gap.old.kind),
-      score: travelMinutes(metres) + price,
-    }))
+    .around([gap.old], SWAP_REACH_M)
+    .filter(({ place }) => suitedKinds.includes(place.kind))
+    .map(({ place, price }) => {
+      const metres = distanceM(gap.old, place);
+      return { place, metres, isOtherKind: Number(place.kind !== gap.old.kind), score: travelMinutes(metres) + price };
+    })
+    .filter(({ metres }) => metres <= SWAP_REACH_M)
     .sort(
       (a, b) => a.isOtherKind - b.isOtherKind || a.score - b.score || (a.place.contentId < b.place.contentId ? -1 : 1),
     );

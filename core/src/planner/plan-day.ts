@@ -28,8 +28,9 @@ function leftOutOf(area: Area, { places }: Choice, { date, startTime }: Heading)
 function hasOpenRestaurant(area: Area, { places, start }: Choice, date: string): boolean {
   const spots = area.spots.reduce((bits, spot, at) => (places.includes(spot) ? bits | (1 << at) : bits), 0);
   return area.candidates.restaurant.some(
-    ({ place, nearSpots, price }) =>
-      nearSpots & spots && visitsTo(fillerStopPlace(place), date, start, { spot: null, nearSpots, price }).length > 0,
+    ({ place, nearSpots }) =>
+      nearSpots & spots &&
+      visitsTo(fillerStopPlace(place), date, start, { site: '', spot: null, nearSpots, price: 0 }).length > 0,
   );
 }
 

@@ -6,8 +6,8 @@ import type { Outing } from './shortlist';
 /** A seed adds up to this many minutes to each filler's price, so that rerolls do not flip between two days. */
 const SEED_SPREAD_MIN = 10;
 
-/** The price of keeping a filler: first one that lets a few good ones stay, then one that no detour outweighs. */
-const KEEP_PRICES_MIN = [20, 1000];
+/** The price of keeping a filler, raised until half have changed. No detour outweighs the last. */
+const KEEP_PRICES_MIN = [12, 30, 1000];
 
 /** FNV-1a, so that a seed means the same on every machine. */
 function hash(seed: number, text: string): number {
@@ -37,9 +37,8 @@ export function chooseAfresh(
       surcharge: (id) => (seed === 0 ? 0 : hash(seed, id) % (SEED_SPREAD_MIN + 1)) + (avoid.has(id) ? keepPrice : 0),
     });
 
-  const [gentle = 0, firm = 0] = KEEP_PRICES_MIN;
-  const first = choose(gentle);
-  if (avoidIds.length === 0 || changesHalf(first, avoid)) return { ...first, littleToChange: false };
-  const second = choose(firm);
-  return { ...second, littleToChange: !changesHalf(second, avoid) };
+  let choice = choose(KEEP_PRICES_MIN[0]!);
+  if (avoidIds.length === 0) return { ...choice, littleToChange: false };
+  for (const keepPrice of KEEP_PRICES_MIN.slice(1)) if (!changesHalf(choice, avoid)) choice = choose(keepPrice);
+  return { ...choice, littleToChange: !changesHalf(choice, avoid) };
 }

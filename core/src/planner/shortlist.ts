@@ -1,12 +1,12 @@
 /** Picks the few fillers that the search chooses among. */
 import type { Length } from '../model/course';
-import { placeKindSchema, type PlaceKind } from '../model/place';
+import { placeKindSchema, type Place, type PlaceKind } from '../model/place';
 import { beginAt } from './opening';
-import type { Area, Candidate } from './places/area';
+import type { Area } from './places/area';
 import { PRICE_MIN } from './places/price';
 import { areTwins } from './places/same-place';
 import { fillerStopPlace } from './places/stop-place';
-import { DAY_SIZE, DINNER, LAST_END, LUNCH, isRestaurant } from './rules';
+import { DAY_SIZE, DINNER, LAST_END, LUNCH } from './rules';
 import { spotVisits, visitsTo, type Visit } from './solver/problem';
 import type { Slot } from './solver/quota';
 
@@ -36,13 +36,17 @@ interface Seats {
   at?: number;
 }
 
+/** A stay and the way to the next stop. */
+const TYPICAL_STOP_MIN = 70;
+const MID_LUNCH = (LUNCH.from + LUNCH.to) / 2;
+
 /** A place counts for every group of seats that it suits, so the timed seats add only what the best places lack. */
 function seatsFor({ length, start }: Outing): Record<PlaceKind, Seats[]> {
   const { maxStops, maxMin } = DAY_SIZE[length];
-  const lastStop = Math.min(start + maxMin, LAST_END, start + maxStops * 70) - 70;
+  const lastStop = Math.min(start + maxMin, LAST_END, start + maxStops * TYPICAL_STOP_MIN) - TYPICAL_STOP_MIN;
   const early = { count: 2, at: start };
   const late = { count: 2, at: lastStop };
-  const lunches = start <= LUNCH.to ? [{ count: 4, at: Math.max(start, LUNCH.from + 60) }] : [];
+  const lunches = start <= LUNCH.to ? [{ count: 4, at: Math.max(start, MID_LUNCH) }] : [];
   const dinners = start + maxMin > DINNER.from ? [{ count: 2, at: Math.max(DINNER.from, lastStop) }] : [];
   return {
     sight: [{ count: maxStops + 4 }, early, late],
@@ -51,51 +55,55 @@ function seatsFor({ length, start }: Outing): Record<PlaceKind, Seats[]> {
   };
 }
 
-/** Walks down a ranking until every seat is taken. */
-function fillSeats(
-  ranking: Candidate[],
-  seats: Seats[],
-  outing: Outing,
-  extraPrice: number,
-): { visits: Visit[]; isComplete: boolean } {
-  const taken: Candidate[] = [];
-  const visits: Visit[] = [];
+function suits({ count, at }: Seats, visits: Visit[]): boolean {
+  return count > 0 && (at === undefined || visits.some(({ windows }) => beginAt(windows, at) !== null));
+}
+
+/** Walks down the ranking of one kind until every seat is taken, and adds what it finds to `list`. */
+function fillSeats(list: Shortlist, kind: PlaceKind, seats: Seats[], outing: Outing): void {
+  const spots = list.visits.filter(({ spot }) => spot !== null);
+  const openSpots = spots.reduce((bits, visit) => bits | visit.nearSpots, 0);
+  const hasRival = kind === 'restaurant' && spots.some(({ slot }) => slot === 'lunch');
+  const taken: { place: Place; site: string }[] = [];
   let isComplete = true;
-  for (const candidate of ranking) {
-    if (seats.every(({ count }) => count <= 0)) return { visits, isComplete: false };
-    const { place, nearSpots } = candidate;
-    const price = candidate.price + extraPrice + outing.surcharge(place.contentId);
-    const options = visitsTo(fillerStopPlace(place), outing.date, outing.start, { spot: null, nearSpots, price });
-    if (options.length === 0) continue;
-    const suited = seats.filter(
-      ({ count, at }) =>
-        count > 0 && (at === undefined || options.some(({ windows }) => beginAt(windows, at) !== null)),
-    );
-    if (suited.length === 0) isComplete = false;
-    if (suited.length === 0 || taken.some((other) => areTwins(other.place, place))) continue;
-    if (!outing.avoid.has(place.contentId)) for (const group of suited) group.count--;
-    taken.push(candidate);
-    visits.push(...options);
+  for (const { place, nearSpots, price } of outing.area.candidates[kind]) {
+    if (!(nearSpots & openSpots)) continue;
+    const id = place.contentId;
+    const terms = {
+      site: id,
+      spot: null,
+      nearSpots,
+      price: price + outing.surcharge(id) + (hasRival ? PRICE_MIN.rivalRestaurant : 0),
+    };
+    const visits = visitsTo(fillerStopPlace(place), outing.date, outing.start, terms);
+    if (visits.length === 0) continue;
+    const suited = seats.filter((group) => suits(group, visits));
+    if (suited.length === 0) {
+      isComplete = false;
+      if (seats.every(({ count }) => count === 0)) break;
+      continue;
+    }
+    const twinSites = new Set(taken.filter((other) => areTwins(other.place, place)).map(({ site }) => site));
+    if (twinSites.size > 1) continue;
+    const [site = id] = twinSites;
+    if (site === id && !outing.avoid.has(id)) for (const group of suited) group.count--;
+    taken.push({ place, site });
+    list.visits.push(...visits.map((visit) => ({ ...visit, site })));
   }
-  return { visits, isComplete };
+  if (!isComplete) for (const slot of SLOTS[kind]) list.unlisted.add(slot);
 }
 
 /** The open fan spots and about 20 fillers, or `breadth` times as many. */
 export function shortlist(outing: Outing, breadth: number): Shortlist {
-  const spots = spotVisits(outing.area.spots, outing.date, outing.start);
-  const spotIsLunch = spots.some(({ place, slot }) => isRestaurant(place) && slot === 'lunch');
-  const openSpots = spots.reduce((bits, visit) => bits | visit.nearSpots, 0);
+  const list: Shortlist = { visits: spotVisits(outing.area.spots, outing.date, outing.start), unlisted: new Set() };
   const seats = seatsFor(outing);
-  const list: Shortlist = { visits: spots, unlisted: new Set() };
   for (const kind of placeKindSchema.options) {
-    const { visits, isComplete } = fillSeats(
-      outing.area.candidates[kind].filter(({ nearSpots }) => nearSpots & openSpots),
+    fillSeats(
+      list,
+      kind,
       seats[kind].map(({ count, at }) => ({ count: count * breadth, at })),
       outing,
-      kind === 'restaurant' && spotIsLunch ? PRICE_MIN.rivalRestaurant : 0,
     );
-    list.visits.push(...visits);
-    if (!isComplete) for (const slot of SLOTS[kind]) list.unlisted.add(slot);
   }
   return list;
 }

@@ -25,6 +25,9 @@ export interface Area {
 /** Each better place by the same spot or road pushes a candidate back this far, which spreads the front of the list. */
 const CROWDING_MIN = 2;
 
+/** More of one kind than the widest search takes in. The 26,916 places of the national list never reach it. */
+const MOST_OF_A_KIND = 1000;
+
 interface Scored extends Candidate {
   /** The fan spot that it is beside, or the pair that it lies between, as bits. */
   anchor: number;
@@ -32,42 +35,46 @@ interface Scored extends Candidate {
 }
 
 /** Scores a filler by its price and the least travel that it adds: beside one spot, or on the way between two. */
-function score(filler: Filler, metres: number[], spotLegs: number[][]): Scored {
-  const minutes = metres.map(travelMinutes);
+function score({ place, price }: Filler, metres: number[], spotLegs: number[][]): Scored {
   let nearSpots = 0;
   let anchor = 0;
   let added = Infinity;
-  for (let a = 0; a < minutes.length; a++) {
+  for (let a = 0; a < metres.length; a++) {
     if (metres[a]! <= FILLER_REACH_M) nearSpots |= 1 << a;
+    const minutes = travelMinutes(metres[a]!);
     for (let b = 0; b <= a; b++) {
-      const detour = a === b ? minutes[a]! : minutes[a]! + minutes[b]! - spotLegs[a]![b]!;
+      const detour = a === b ? minutes : minutes + travelMinutes(metres[b]!) - spotLegs[a]![b]!;
       if (detour >= added) continue;
       added = detour;
       anchor = (1 << a) | (1 << b);
     }
   }
-  return { place: filler.place, price: filler.price, nearSpots, anchor, score: added + filler.price };
+  return { place, price, nearSpots, anchor, score: added + price };
 }
 
+/** Ties go by content id, so that the order in which places were stored changes nothing. */
+const byScore = (a: Scored, b: Scored): number => a.score - b.score || (a.place.contentId < b.place.contentId ? -1 : 1);
+
 function rank(scored: Scored[]): Candidate[] {
-  scored.sort((a, b) => a.score - b.score || (a.place.contentId < b.place.contentId ? -1 : 1));
+  const worst = Int16Array.from(scored.map(({ score }) => score)).sort()[MOST_OF_A_KIND] ?? Infinity;
+  const best = scored.filter(({ score }) => score <= worst).sort(byScore);
   const crowd = new Map<number, number>();
-  for (const candidate of scored) {
+  for (const candidate of best) {
     const ahead = crowd.get(candidate.anchor) ?? 0;
     crowd.set(candidate.anchor, ahead + 1);
     candidate.score += ahead * CROWDING_MIN;
   }
-  return scored.sort((a, b) => a.score - b.score);
+  return best.sort((a, b) => a.score - b.score);
 }
 
 export function surveyArea(spots: FanSpot[], terminal: Point, index: PlaceIndex): Area {
   const spotLegs = spots.map((a) => spots.map((b) => travelMinutes(distanceM(a, b))));
-  const inReach = new Set(spots.flatMap((spot) => index.within(spot, FILLER_REACH_M).map(({ filler }) => filler)));
   const scored: Record<PlaceKind, Scored[]> = { sight: [], restaurant: [], cafe: [] };
-  for (const filler of inReach) {
+  for (const filler of index.around(spots, FILLER_REACH_M)) {
     const metres = spots.map((spot) => distanceM(spot, filler.place));
-    if (spots.some((spot, at) => isSpotItself(filler.place, spot, metres[at]!))) continue;
-    scored[filler.place.kind].push(score(filler, metres, spotLegs));
+    const candidate = score(filler, metres, spotLegs);
+    if (candidate.nearSpots === 0 || spots.some((spot, at) => isSpotItself(filler.place, spot, metres[at]!))) continue;
+    scored[filler.place.kind].push(candidate);
   }
   return {
     spots: spots.map((spot) => spotStopPlace(spot, index.spotPhotos(spot))),

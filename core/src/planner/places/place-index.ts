@@ -1,7 +1,7 @@
 /** Every place that can fill a day, in a spatial index. */
 import KDBush from 'kdbush';
 import { bundledPhotos, catalogue } from '../../catalogue';
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, distanceM } from '../../geo';
+import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../../geo';
 import type { FanSpot, StarterPlace } from '../../model/catalogue';
 import type { Photo, Point } from '../../model/common';
 import type { Place } from '../../model/place';
@@ -16,7 +16,8 @@ export interface Filler {
 
 export interface PlaceIndex {
   byId(contentId: string): Filler | undefined;
-  within(centre: Point, radiusM: number): { filler: Filler; metres: number }[];
+  /** The fillers in the smallest box that holds a circle around each centre. The caller measures them. */
+  around(centres: Point[], radiusM: number): Filler[];
   /** The stored photos of the place that a fan spot's content id names. */
   spotPhotos(spot: FanSpot): Photo[];
 }
@@ -84,12 +85,11 @@ export function buildPlaceIndex(stored: Iterable<Place>, starters = catalogue.st
   return {
     byId: (contentId) => byId.get(contentId),
     spotPhotos: ({ contentId }) => storedTwins.get(contentId ?? '')?.photos ?? [],
-    within(centre, radiusM) {
-      const { minLng, minLat, maxLng, maxLat } = boxAround(centre, radiusM);
-      return tree
-        .range(minLng, minLat, maxLng, maxLat)
-        .map((at) => ({ filler: fillers[at]!, metres: distanceM(centre, fillers[at]!.place) }))
-        .filter(({ metres }) => metres <= radiusM);
+    around(centres, radiusM) {
+      const boxes = centres.map((centre) => boxAround(centre, radiusM));
+      const least = (side: keyof Box): number => Math.min(...boxes.map((box) => box[side]));
+      const most = (side: keyof Box): number => Math.max(...boxes.map((box) => box[side]));
+      return tree.range(least('minLng'), least('minLat'), most('maxLng'), most('maxLat')).map((at) => fillers[at]!);
     },
   };
 }

@@ -9,7 +9,9 @@ export const PRICE_MIN = {
   /** The tourism service translates the sights that foreign visitors ask for. */
   untranslatedSight: 5,
   minorSight: 8,
-  secondCafe: 30,
+  secondCafe: 45,
+  /** A dinner on a day that starts in the morning, which has to dawdle to reach it. */
+  dawdlingDinner: 35,
   /** A filler restaurant on a day whose fan spot could be the lunch. */
   rivalRestaurant: 15,
 };

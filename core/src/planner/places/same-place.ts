@@ -1,5 +1,6 @@
 /** Spots one place under two names. */
 import { distanceM } from '../../geo';
+import { memoise } from '../../hours/memoise';
 import type { FanSpot } from '../../model/catalogue';
 import type { Place } from '../../model/place';
 import { bareName } from './visitor-filter';
@@ -9,22 +10,37 @@ const SAME_NAME_M = 1100;
 /** Two fillers may be neighbours, as a palace gate and a museum are, but not share a pin. */
 const SAME_PIN_M = 30;
 
-const squeeze = (name: string): string => name.replace(/[\s·.,&-]/g, '').toLowerCase();
+/** Drops what varies between two spellings of a name, such as the two words for a beach. */
+const squeeze = (name: string): string =>
+  name
+    .replace(/[\s·.,&-]/g, '')
+    .replace('해수욕장', '해변')
+    .toLowerCase();
+
+/** Room for the names around every title. */
+const CACHED_NAMES = 16_384;
+
+const spellingsOf = memoise(CACHED_NAMES, (name: string) => ({
+  whole: `${squeeze(name)} ${squeeze(bareName(name))}`,
+  bare: squeeze(bareName(name) || name),
+}));
 
 /** Whether one name contains the other, with or without its bracketed notes. */
 function namesOverlap(a: string, b: string): boolean {
-  const holds = (outer: string, inner: string): boolean => squeeze(outer).includes(squeeze(bareName(inner) || inner));
-  return holds(a, b) || holds(b, a);
+  const first = spellingsOf(a);
+  const second = spellingsOf(b);
+  return first.whole.includes(second.bare) || second.whole.includes(first.bare);
 }
 
 /** Whether a place, `metres` from a fan spot, is that spot. */
 export function isSpotItself(place: Place, spot: FanSpot, metres: number): boolean {
   if (place.contentId === spot.contentId) return true;
   if (metres > SAME_NAME_M) return false;
-  const isNamesake = (): boolean => spot.names.ko !== undefined && namesOverlap(place.name, spot.names.ko);
-  if (place.kind === 'sight') return metres <= SAME_SITE_M || isNamesake();
-  // "Nami Island Chicken" is not Nami Island, but a cafe that is a fan spot may be listed as a cafe too.
-  return spot.venue !== undefined && spot.venue !== 'museum' && metres <= SAME_SITE_M && isNamesake();
+  const isSight = place.kind === 'sight';
+  if (isSight && metres <= SAME_SITE_M) return true;
+  // A restaurant named after Nami Island is not the island, but a cafe that is a fan spot may be listed as a cafe too.
+  const couldBe = isSight || (metres <= SAME_SITE_M && (spot.venue === 'restaurant' || spot.venue === 'cafe'));
+  return couldBe && spot.names.ko !== undefined && namesOverlap(place.name, spot.names.ko);
 }
 
 /** Whether two fillers are one place, or one is part of the other, so that a day should hold only one of them. */

@@ -2,11 +2,11 @@
  * The search's lower bound: a table over (visit, quota left) of what the rest of the day must at least cost, and
  * between which times it can be begun at all.
  *
- * It solves an easier problem, in which a place may be visited again, though not straight after the next stop. So it
+ * It solves an easier problem, in which a site may be visited again, though not straight after the next stop. So it
  * never overstates a cost and never rules out a time that works.
  */
 import { MAX_WAIT_MIN } from '../rules';
-import type { Problem, Visit } from './problem';
+import type { Problem } from './problem';
 import { covers, type Quota } from './quota';
 
 /** Larger than any cost or time, and small enough to add up as an integer. */
@@ -15,7 +15,7 @@ export const NEVER = 1_000_000;
 /** The rest of a day, seen from the end of one visit. */
 export interface Rest {
   cost: number;
-  /** The place that the cheapest rest goes to first, and the least cost of going anywhere else. */
+  /** The site that the cheapest rest goes to first, and the least cost of going anywhere else. */
   next: number;
   otherCost: number;
   /** Leaving earlier would mean too long a wait somewhere, and leaving later a shut door or a late end. */
@@ -26,61 +26,81 @@ export interface Rest {
 /** For a quota, the rest after each visit. Rows are worked out when first asked for. */
 export type Bound = (left: Quota) => Rest[];
 
-/** The least cost of `rest` for a route that came from `place`, and so cannot go back there. */
-export function costAvoiding(rest: Rest, place: number): number {
-  return rest.next === place ? rest.otherCost : rest.cost;
+/** The least cost of `rest` for a route that came from `site`, and so cannot go back there. */
+function costAvoiding(rest: Rest, site: number): number {
+  return rest.next === site ? rest.otherCost : rest.cost;
 }
 
-/** The first and last time to get to a visit so as to leave it in time for `rest`; null if there is none. */
-function reachTimes({ windows, stayMin }: Visit, rest: Rest): { from: number; to: number } | null {
-  let from = NEVER;
-  let to = -NEVER;
+/** One way for a day to go on: a visit, and the rest after it. */
+interface Option {
+  at: number;
+  site: number;
+  price: number;
+  after: Rest;
+  /** The first and last time to get there so as to leave in time for `after`. */
+  reachFrom: number;
+  reachBy: number;
+}
+
+function optionOf({ visits, siteOf }: Problem, at: number, toll: number, after: Rest): Option | null {
+  const { windows, stayMin, price } = visits[at]!;
+  let reachFrom = NEVER;
+  let reachBy = -NEVER;
   for (const window of windows) {
-    const first = Math.max(window.from, rest.leaveFrom - stayMin);
-    const last = Math.min(window.to, rest.leaveBy - stayMin);
+    const first = Math.max(window.from, after.leaveFrom - stayMin);
+    const last = Math.min(window.to, after.leaveBy - stayMin);
     if (first > last) continue;
-    from = Math.min(from, first === window.from ? first - MAX_WAIT_MIN : first);
-    to = last;
+    reachFrom = Math.min(reachFrom, first === window.from ? first - MAX_WAIT_MIN : first);
+    reachBy = last;
   }
-  return from <= to ? { from, to } : null;
+  return reachFrom <= reachBy ? { at, site: siteOf[at]!, price: price + toll, after, reachFrom, reachBy } : null;
 }
 
-export function createBound({ visits, travel, placeOf }: Problem, deadline: number): Bound {
-  const firstLeave = visits.map(({ windows, stayMin }) => windows[0]!.from + stayMin);
-  const lastLeave = visits.map(({ windows, stayMin }) => windows[windows.length - 1]!.to + stayMin);
-  const rows = new Map<Quota, Rest[]>();
-  rows.set(
-    0,
-    visits.map(() => ({ cost: 0, next: -1, otherCost: 0, leaveFrom: 0, leaveBy: deadline })),
-  );
+/** The best of the options that can follow visit `from`. Most of a plan's time is spent in this loop. */
+function restAfter({ visits, travel, siteOf }: Problem, from: number, options: Option[]): Rest {
+  const { windows, stayMin } = visits[from]!;
+  const firstLeave = windows[0]!.from + stayMin;
+  const lastLeave = windows[windows.length - 1]!.to + stayMin;
+  const legs = travel[from]!;
+  const here = siteOf[from]!;
+  let cost = NEVER;
+  let next = -1;
+  let otherCost = NEVER;
+  let leaveFrom = NEVER;
+  let leaveBy = -NEVER;
+  for (let index = 0; index < options.length; index++) {
+    const option = options[index]!;
+    const leg = legs[option.at]!;
+    const earliest = option.reachFrom - leg;
+    const latest = option.reachBy - leg;
+    const total = leg + option.price + costAvoiding(option.after, here);
+    if (option.site === here || latest < firstLeave || earliest > lastLeave || total >= NEVER) continue;
+    if (earliest < leaveFrom) leaveFrom = earliest;
+    if (latest > leaveBy) leaveBy = latest;
+    if (total >= otherCost) continue;
+    if (option.site !== next) otherCost = Math.max(cost, total);
+    if (total < cost) {
+      cost = total;
+      next = option.site;
+    }
+  }
+  return { cost, next, otherCost, leaveFrom, leaveBy };
+}
+
+/** `tolls` are added to the visits' prices; tolls.ts says why. */
+export function createBound(problem: Problem, deadline: number, tolls: number[]): Bound {
+  const { visits } = problem;
+  const done: Rest = { cost: 0, next: -1, otherCost: 0, leaveFrom: 0, leaveBy: deadline };
+  const rows = new Map<Quota, Rest[]>([[0, visits.map(() => done)]]);
 
   function fillRow(left: Quota): Rest[] {
-    const row = visits.map(() => ({ cost: NEVER, next: -1, otherCost: NEVER, leaveFrom: NEVER, leaveBy: -NEVER }));
-    for (let to = 0; to < visits.length; to++) {
-      const visit = visits[to]!;
-      if (!covers(left, visit.takes)) continue;
-      const after = bound(left - visit.takes)[to]!;
-      const reach = reachTimes(visit, after);
-      if (reach === null) continue;
-      const legs = travel[to]!;
-      const place = placeOf[to]!;
-      for (let from = 0; from < visits.length; from++) {
-        const leg = legs[from]!;
-        const leaveFrom = reach.from - leg;
-        const leaveBy = reach.to - leg;
-        if (placeOf[from] === place || leaveBy < firstLeave[from]! || leaveFrom > lastLeave[from]!) continue;
-        const cost = leg + visit.price + costAvoiding(after, placeOf[from]!);
-        if (cost >= NEVER) continue;
-        const rest = row[from]!;
-        if (leaveFrom < rest.leaveFrom) rest.leaveFrom = leaveFrom;
-        if (leaveBy > rest.leaveBy) rest.leaveBy = leaveBy;
-        if (cost < rest.cost) {
-          if (rest.next !== place) rest.otherCost = rest.cost;
-          rest.cost = cost;
-          rest.next = place;
-        } else if (cost < rest.otherCost && rest.next !== place) rest.otherCost = cost;
-      }
+    const options: Option[] = [];
+    for (let at = 0; at < visits.length; at++) {
+      const { takes } = visits[at]!;
+      const option = covers(left, takes) && optionOf(problem, at, tolls[at]!, bound(left - takes)[at]!);
+      if (option) options.push(option);
     }
+    const row = visits.map((_, from) => restAfter(problem, from, options));
     rows.set(left, row);
     return row;
   }

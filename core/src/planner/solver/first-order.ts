@@ -6,7 +6,7 @@ import { isAllowed, type Recipe } from './recipe';
 import { followRoute, type Route } from './route';
 
 /** Goes on to the cheapest open place that the recipe still needs. Null at a dead end. */
-function nearestNeighbour({ visits, travel, placeOf, start }: Problem, recipe: Recipe): number[] | null {
+function nearestNeighbour({ visits, travel, siteOf, start }: Problem, recipe: Recipe): number[] | null {
   const order: number[] = [];
   let time = start;
   for (let left = recipe.quota; left !== 0;) {
@@ -17,7 +17,7 @@ function nearestNeighbour({ visits, travel, placeOf, start }: Problem, recipe: R
       const leg = legs?.[at] ?? 0;
       if (leg + visit.price >= next.cost || !covers(left, visit.takes) || !isAllowed(visit, recipe)) continue;
       const begin = beginAt(visit.windows, time + leg);
-      if (begin === null || order.some((seen) => placeOf[seen] === placeOf[at])) continue;
+      if (begin === null || order.some((seen) => siteOf[seen] === siteOf[at])) continue;
       next = { at, cost: leg + visit.price, begin };
     }
     if (next.at === -1) return null;

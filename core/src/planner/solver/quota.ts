@@ -22,3 +22,7 @@ export function spotQuota(at: number): Quota {
 export function covers(quota: Quota, part: Quota): boolean {
   return (((quota | SPARE_BITS) - part) & SPARE_BITS) === SPARE_BITS;
 }
+
+export function sightsIn(quota: Quota): number {
+  return quota % ONE.cafe;
+}

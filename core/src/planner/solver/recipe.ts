@@ -1,7 +1,7 @@
 /** The exact mixes of stops that would meet a goal, less those that plain arithmetic rules out. */
 import { beginAt } from '../opening';
 import { PRICE_MIN } from '../places/price';
-import { DAY_SIZE, LAST_END, LUNCH_DUE, MAX_CAFES, STAY_MIN, isCafe, isRestaurant } from '../rules';
+import { DAY_SIZE, LAST_END, LUNCH, LUNCH_DUE, MAX_CAFES, STAY_MIN, isCafe, isRestaurant } from '../rules';
 import type { Goal } from './goals';
 import type { Problem, Visit } from './problem';
 import { ONE, covers, spotQuota, type Quota, type Slot } from './quota';
@@ -27,6 +27,10 @@ export function isAllowed(visit: Visit, { spots }: { spots: number }): boolean {
 function deadlineOf(goal: Goal, hasLunch: boolean, { start, length }: Problem): number {
   if (goal.fed && !hasLunch && start <= LUNCH_DUE.startsBy) return LUNCH_DUE.endsAfter;
   return goal.inTime ? Math.min(start + DAY_SIZE[length].maxMin, LAST_END) : LAST_END;
+}
+
+function priceOfMix(cafes: number, dinners: number, start: number): number {
+  return (cafes > 1 ? PRICE_MIN.secondCafe : 0) + (dinners > 0 && start < LUNCH.from ? PRICE_MIN.dawdlingDinner : 0);
 }
 
 /** `plentiful` slots are taken never to run out; the others have only the problem's visits. */
@@ -62,7 +66,7 @@ function mixesFor(goal: Goal, problem: Problem, plentiful: ReadonlySet<Slot>): M
         if (problem.start + staysMin + leastTravelMin > deadline) continue;
 
         const quota = spotsQuota + sights * ONE.sight + cafes * ONE.cafe + lunches * ONE.lunch + dinners * ONE.dinner;
-        mixes.push({ quota, spots: goal.spots, deadline, price: cafes > 1 ? PRICE_MIN.secondCafe : 0 });
+        mixes.push({ quota, spots: goal.spots, deadline, price: priceOfMix(cafes, dinners, problem.start) });
       }
   return mixes;
 }

@@ -3,6 +3,9 @@ import { beginAt } from '../opening';
 import type { Problem } from './problem';
 import type { Recipe } from './recipe';
 
+/** Waiting only breaks ties: all the waits of a day together weigh less than one minute of travel. */
+export const WAIT_WEIGHT = 1 / 256;
+
 export interface Route {
   /** Positions in the problem's visits. */
   order: number[];
@@ -19,8 +22,8 @@ export function followRoute({ visits, travel, start }: Problem, recipe: Recipe, 
     const leg = step === 0 ? 0 : travel[order[step - 1]!]![at]!;
     const begin = beginAt(visit.windows, time + leg);
     if (begin === null) return null;
+    cost += leg + visit.price + (begin - time - leg) * WAIT_WEIGHT;
     time = begin + visit.stayMin;
-    cost += leg + visit.price;
   }
   return time <= recipe.deadline ? { order, cost } : null;
 }

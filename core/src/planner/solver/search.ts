@@ -1,25 +1,19 @@
 /** Branch and bound: chooses the stops and their order together. */
 import { beginAt } from '../opening';
-import { NEVER, costAvoiding, createBound, type Bound } from './bound';
+import { NEVER, createBound, type Bound } from './bound';
+import { createDominance, type Dominance, type Standing } from './dominance';
 import { firstRoute } from './first-order';
 import type { Problem } from './problem';
-import { covers, type Quota } from './quota';
+import { covers, sightsIn, type Quota } from './quota';
 import { isAllowed, type Recipe } from './recipe';
-import type { Route } from './route';
+import { WAIT_WEIGHT, type Route } from './route';
+import { refund, tollsFor, type Tolls } from './tolls';
 
 export interface Search {
   /** The cheapest route that follows one of the recipes; null only if there is none. */
   cheapest(recipes: Recipe[]): Route | null;
   /** Some route that follows one of the recipes, if one turns up within `maxSteps`. For long lists of visits. */
   any(recipes: Recipe[], maxSteps: number): Route | null;
-}
-
-interface Step {
-  at: number;
-  leave: number;
-  cost: number;
-  /** No route through this step costs less. */
-  atLeast: number;
 }
 
 /** What one run of the search has found, and when it stops. */
@@ -29,65 +23,91 @@ interface Run {
   stopAtFirst: boolean;
 }
 
-function explore(problem: Problem, recipe: Recipe, bound: Bound, run: Run): void {
-  const { visits, travel, placeOf } = problem;
-  const allowed = [...visits.keys()].filter((at) => isAllowed(visits[at]!, recipe));
-  const used = visits.map(() => false);
-  const order: number[] = [];
-
-  /** The visits that can follow `last` and may still beat the best route, the most promising first. */
-  function nextSteps(last: Step, left: Quota): Step[] {
-    const isFirst = order.length === 0;
-    const toBeat = run.best?.cost ?? NEVER;
-    const steps: Step[] = [];
-    for (const at of isFirst ? recipe.leads : allowed) {
-      const visit = visits[at]!;
-      if (used[placeOf[at]!] || !covers(left, visit.takes)) continue;
-      const leg = isFirst ? 0 : travel[last.at]![at]!;
-      const rest = bound(left - visit.takes)[at]!;
-      const cost = last.cost + leg + visit.price;
-      const atLeast = cost + (used[rest.next] ? costAvoiding(rest, rest.next) : rest.cost);
-      if (atLeast >= toBeat) continue;
-      const begin = beginAt(visit.windows, last.leave + leg);
-      if (begin === null) continue;
-      const leave = begin + visit.stayMin;
-      if (leave >= rest.leaveFrom && leave <= rest.leaveBy) steps.push({ at, leave, cost, atLeast });
-    }
-    return steps.sort((a, b) => a.atLeast - b.atLeast);
-  }
-
-  function extend(last: Step, left: Quota): void {
-    if (left === 0) {
-      run.best = { order: [...order], cost: last.cost };
-      if (run.stopAtFirst) run.stepsLeft = 0;
-      return;
-    }
-    for (const step of nextSteps(last, left)) {
-      if (step.atLeast >= (run.best?.cost ?? NEVER) || run.stepsLeft-- <= 0) return;
-      order.push(step.at);
-      used[placeOf[step.at]!] = true;
-      extend(step, left - visits[step.at]!.takes);
-      used[placeOf[step.at]!] = false;
-      order.pop();
-    }
-  }
-
-  extend({ at: -1, leave: problem.start, cost: recipe.price, atLeast: 0 }, recipe.quota);
+/** The tree of routes for one recipe, and the part-route at which the search now stands. */
+interface Tree {
+  problem: Problem;
+  recipe: Recipe;
+  bound: Bound;
+  tolls: Tolls;
+  isDominated: Dominance;
+  allowed: number[];
+  order: number[];
+  /** By site. */
+  used: boolean[];
 }
 
+interface Step extends Standing {
+  at: number;
+  /** No route through this step costs less. */
+  atLeast: number;
+}
+
+const toBeat = (run: Run): number => run.best?.cost ?? NEVER;
+
+/** The visits that can come next and may still cost less than `limit`, the most promising first. */
+function nextSteps(tree: Tree, last: Standing, left: Quota, limit: number): Step[] {
+  const { problem, recipe, order, used } = tree;
+  const legs = order.length === 0 ? null : problem.travel[order[order.length - 1]!]!;
+  const steps: Step[] = [];
+  for (const at of legs ? tree.allowed : recipe.leads) {
+    const visit = problem.visits[at]!;
+    const site = problem.siteOf[at]!;
+    if (used[site] || !covers(left, visit.takes)) continue;
+    const leg = legs ? legs[at]! : 0;
+    const begin = beginAt(visit.windows, last.leave + leg);
+    if (begin === null) continue;
+    const leave = begin + visit.stayMin;
+    const rest = tree.bound(left - visit.takes)[at]!;
+    if (leave < rest.leaveFrom || leave > rest.leaveBy) continue;
+
+    const restCost = rest.next >= 0 && used[rest.next] ? rest.otherCost : rest.cost;
+    if (restCost === NEVER) continue;
+    const cost = last.cost + leg + visit.price + (begin - last.leave - leg) * WAIT_WEIGHT;
+    used[site] = true;
+    const atLeast = cost + restCost - refund(tree.tolls, problem, used, sightsIn(left - visit.takes));
+    used[site] = false;
+    if (atLeast < limit) steps.push({ at, leave, cost, atLeast });
+  }
+  return steps.sort((a, b) => a.atLeast - b.atLeast);
+}
+
+function extend(tree: Tree, last: Standing, left: Quota, run: Run): void {
+  const { problem, order, used } = tree;
+  if (left === 0) {
+    run.best = { order: [...order], cost: last.cost };
+    if (run.stopAtFirst) run.stepsLeft = 0;
+    return;
+  }
+  if (tree.isDominated(order, left, last)) return;
+  for (const step of nextSteps(tree, last, left, toBeat(run))) {
+    if (step.atLeast >= toBeat(run) || run.stepsLeft-- <= 0) return;
+    order.push(step.at);
+    used[problem.siteOf[step.at]!] = true;
+    extend(tree, step, left - problem.visits[step.at]!.takes, run);
+    used[problem.siteOf[step.at]!] = false;
+    order.pop();
+  }
+}
+
+/** The bound's tables are kept from one run to the next, so ask one search about all of a problem's goals. */
 export function createSearch(problem: Problem): Search {
+  const { visits, start } = problem;
+  const tolls = tollsFor(problem);
   const bounds = new Map<number, Bound>();
 
   function solve(recipes: Recipe[], run: Run): Route | null {
     for (const recipe of recipes) {
+      if (recipe.price >= toBeat(run)) continue;
       const first = firstRoute(problem, recipe);
-      if (first && first.cost < (run.best?.cost ?? NEVER)) run.best = first;
-    }
-    for (const recipe of recipes) {
+      if (first && first.cost < toBeat(run)) run.best = first;
       if (run.best && run.stopAtFirst) break;
-      const bound = bounds.get(recipe.deadline) ?? createBound(problem, recipe.deadline);
+
+      const bound = bounds.get(recipe.deadline) ?? createBound(problem, recipe.deadline, tolls.of);
       bounds.set(recipe.deadline, bound);
-      explore(problem, recipe, bound, run);
+      const allowed = [...visits.keys()].filter((at) => isAllowed(visits[at]!, recipe));
+      const isDominated = createDominance(problem);
+      const tree = { problem, recipe, bound, tolls, isDominated, allowed, order: [], used: visits.map(() => false) };
+      extend(tree, { leave: start, cost: recipe.price }, recipe.quota, run);
     }
     return run.best;
   }
