@@ -6,7 +6,7 @@ const STEPS_AT_ONCE = 4;
 const FAILURES_IN_A_ROW = 5;
 
 /** A running server rebuilds its index after each commit, so steps are committed in batches. */
-const BATCH_STEPS = 250;
+const BATCH_STEPS = 50;
 const BATCH_MS = 10_000;
 
 export interface Step {
