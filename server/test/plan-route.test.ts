@@ -1,4 +1,4 @@
-import { catalogue, planDay, buildPlaceIndex, plannableDates, toMinutes } from '@kfan/core';
+import { buildPlaceIndex, catalogue, courseSchema, planDay, plannableDates, toMinutes } from '@kfan/core';
 import { describe, expect, test, vi } from 'vitest';
 import { createPlaceStore } from '../src/store/places';
 import { NOW, openStore, refusalOf, request, testApp } from './support/app';
@@ -34,7 +34,10 @@ describe('POST /plan', () => {
     for (const { id: titleId } of catalogue.titles) {
       for (const date of plannableDates(NOW).slice(0, 7)) {
         const response = await post({ titleId, date });
-        if (response.statusCode === 200) continue;
+        if (response.statusCode === 200) {
+          expect(courseSchema.parse(response.json()), 'nothing beyond the contract').toEqual(response.json());
+          continue;
+        }
         const { nextDate, ...refusal } = refusalOf(response);
         expect(refusal, `${titleId} ${date}`).toMatchObject({ status: 422, code: 'allSpotsClosed' });
         expect(nextDate! > date, `${titleId} ${date}`).toBe(true);

@@ -2,11 +2,6 @@
 import { Command } from 'commander';
 import { version } from '../../package.json';
 
-// Each command loads its own modules, so that none waits for another's libraries.
-const plan = () => import('./plan');
-const places = () => import('./places');
-const photos = () => import('./photos');
-
 const SERVE_HELP = `
 Environment:
   PORT              default 8787
@@ -16,6 +11,7 @@ Environment:
   KFAN_WEB_DIR      the web build, default ./dist if it holds index.html
   KFAN_LOG          info (default), warn or silent`;
 
+// Each command loads its own modules, so that none waits for another's libraries.
 const program = new Command('kfan')
   .description('Plans a day in Korea around the places of a K-pop artist, drama or film.')
   .version(version)
@@ -38,8 +34,8 @@ program
   .option('--start <time>', '07:00 to 15:00 (default: 10:00 for a half day, 09:00 for a full one)')
   .option('--seed <number>', 'another number gives other sights, restaurants and cafes')
   .option('--json', 'print the course as POST /plan answers it')
-  .addHelpText('after', '\nExample:\n  kfan plan "hometown cha cha cha" --length full --from "incheon airport"')
-  .action(async (words: string[], options) => (await plan()).plan(words.join(' '), options));
+  .addHelpText('after', '\nExample:\n  kfan plan "hometown cha cha cha" --length full --from busan')
+  .action(async (words: string[], options) => (await import('./plan')).plan(words.join(' '), options));
 
 const placesCommand = program.command('places').description('fill or move the store of sights, restaurants and cafes');
 placesCommand
@@ -50,12 +46,12 @@ placesCommand
   .command('import')
   .description('add or update places from a file: all of them, or none if a line is bad')
   .argument('<file>', 'UTF-8 JSON Lines, one place a line')
-  .action(async (file: string) => (await places()).importPlaces(file));
+  .action(async (file: string) => (await import('./places')).importPlaces(file));
 placesCommand
   .command('export')
   .description('write every stored place to a file that import reads')
   .argument('<file>', 'replaced only once the export is complete')
-  .action(async (file: string) => (await places()).exportPlaces(file));
+  .action(async (file: string) => (await import('./places')).exportPlaces(file));
 
 const photosCommand = program.command('photos').description('review the photos that fans have sent');
 photosCommand
@@ -63,23 +59,23 @@ photosCommand
   .description('list the photos waiting for review, oldest first')
   .option('--approved', 'list the published photos instead')
   .option('--json', 'print JSON')
-  .action(async (options) => (await photos()).list(options));
+  .action(async (options) => (await import('./photos')).list(options));
 photosCommand
   .command('show')
   .description('describe a photo and write it to a file to look at')
   .argument('<id>')
   .option('--out <file>', 'where to write it (default: ID.jpg in a new temporary folder)')
-  .action(async (id: string, options) => (await photos()).show(id, options));
+  .action(async (id: string, options) => (await import('./photos')).show(id, options));
 photosCommand
   .command('approve')
   .description("publish a photo in its spot's strip")
   .argument('<id>')
-  .action(async (id: string) => (await photos()).approve(id));
+  .action(async (id: string) => (await import('./photos')).approve(id));
 photosCommand
   .command('reject')
   .description('delete a photo, whether waiting or published')
   .argument('<id>')
-  .action(async (id: string) => (await photos()).reject(id));
+  .action(async (id: string) => (await import('./photos')).reject(id));
 
 program.parseAsync().catch((error: Error) => {
   console.error(`error: ${error.message}`);

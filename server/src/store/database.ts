@@ -56,6 +56,7 @@ export function openDatabase(dataDir: string): Db {
     // A commit is on disk before it returns, and deleted photos and install ids are overwritten.
     db.pragma('synchronous = FULL');
     db.pragma('secure_delete = ON');
+    db.pragma('temp_store = MEMORY');
     migrate(db);
     return db;
   } catch (error) {

@@ -1,6 +1,9 @@
 import type { PhotoFields } from '@kfan/core';
 import type { Db } from './database';
 
+/** How many approved photos one spot shows. */
+export const MAX_FAN_PHOTOS = 10;
+
 export type PhotoStatus = 'pending' | 'approved' | 'rejected';
 
 export interface PhotoEntry {
@@ -16,8 +19,8 @@ export interface PhotoStore {
   list(status: PhotoStatus): PhotoEntry[];
   /** The image, if the photo has that status. */
   jpeg(id: string, status: PhotoStatus): Buffer | undefined;
-  /** The ids of a spot's approved photos, newest first. */
-  approvedAt(spotId: string, limit: number): string[];
+  /** The ids of a spot's newest approved photos, newest first. */
+  approvedAt(spotId: string): string[];
   countPending(installId: string): { all: number; fromInstall: number };
   /** The photo is on disk when this returns. */
   add(photo: PhotoFields & { jpeg: Buffer; receivedAt: string }): void;
@@ -33,8 +36,9 @@ export function createPhotoStore(db: Db): PhotoStore {
   const find = db.prepare<[string], PhotoEntry>(`${SELECT} WHERE id = ?`);
   const list = db.prepare<[PhotoStatus], PhotoEntry>(`${SELECT} WHERE status = ? ORDER BY received_at, id`);
   const jpeg = db.prepare<[string, PhotoStatus], Buffer>('SELECT jpeg FROM fan_photos WHERE id = ? AND status = ?');
-  const approvedAt = db.prepare<[string, number], string>(
-    `SELECT id FROM fan_photos WHERE status = 'approved' AND spot_id = ? ORDER BY received_at DESC, id DESC LIMIT ?`,
+  const approvedAt = db.prepare<[string], string>(
+    `SELECT id FROM fan_photos WHERE status = 'approved' AND spot_id = ?
+    ORDER BY received_at DESC, id DESC LIMIT ${MAX_FAN_PHOTOS}`,
   );
   const countPending = db.prepare<[string], { all: number; fromInstall: number }>(
     `SELECT count(*) AS "all", total(install_id = ?) AS fromInstall FROM fan_photos WHERE status = 'pending'`,
@@ -59,7 +63,7 @@ export function createPhotoStore(db: Db): PhotoStore {
     find: (id) => find.get(id),
     list: (status) => list.all(status),
     jpeg: (id, status) => jpeg.get(id, status) ?? undefined,
-    approvedAt: (spotId, limit) => approvedAt.all(spotId, limit),
+    approvedAt: (spotId) => approvedAt.all(spotId),
     countPending: (installId) => countPending.get(installId)!,
     add: (photo) => void add.run(photo),
     approve: (id) => review(approve, id),

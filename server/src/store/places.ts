@@ -20,37 +20,52 @@ export interface PlaceStore {
   revision(): number;
 }
 
-type Row = Omit<Place, 'names' | 'photos'> & { names: string; photos: string; withdrawn: number };
-
-const SELECT = `
-  SELECT content_id AS contentId, content_type_id AS contentTypeId, cat3, kind, name, names, address, lat, lng, hours,
-    rest_days AS restDays, photos, withdrawn
-  FROM places`;
+/** Rows are arrays, which the driver reads and writes much faster than objects. */
+type Row = [
+  contentId: string,
+  contentTypeId: string | null,
+  cat3: string | null,
+  kind: Place['kind'],
+  name: string,
+  names: string,
+  address: string | null,
+  lat: number,
+  lng: number,
+  hours: string | null,
+  restDays: string | null,
+  photos: string,
+  withdrawn: number,
+];
 
 const FIELDS = 'content_type_id, cat3, kind, name, names, address, lat, lng, hours, rest_days, photos, withdrawn';
 const NEW_FIELDS = FIELDS.replace(/\w+/g, 'excluded.$&');
 
+const SELECT = `SELECT content_id, ${FIELDS} FROM places`;
+
 const UPSERT = `
-  INSERT INTO places (content_id, ${FIELDS})
-  VALUES (@contentId, @contentTypeId, @cat3, @kind, @name, @names, @address, @lat, @lng, @hours, @restDays, @photos,
-    @withdrawn)
+  INSERT INTO places (content_id, ${FIELDS}) VALUES (?, ${FIELDS.replace(/\w+/g, '?')})
   ON CONFLICT (content_id) DO UPDATE SET (${FIELDS}) = (${NEW_FIELDS}) WHERE (${FIELDS}) IS NOT (${NEW_FIELDS})`;
 
-const WITHIN = `${SELECT}
-  WHERE NOT withdrawn AND rowid IN (
-    SELECT place.rowid FROM json_each(?) AS box CROSS JOIN places AS place
-    WHERE place.lat BETWEEN box.value ->> 'minLat' AND box.value ->> 'maxLat'
-      AND place.lng BETWEEN box.value ->> 'minLng' AND box.value ->> 'maxLng')
+const WITHIN = `
+  WITH box (south, north, west, east) AS MATERIALIZED (
+    SELECT value ->> 'minLat', value ->> 'maxLat', value ->> 'minLng', value ->> 'maxLng' FROM json_each(?))
+  ${SELECT} WHERE NOT withdrawn AND rowid IN (
+    SELECT places.rowid FROM box CROSS JOIN places WHERE lat BETWEEN south AND north AND lng BETWEEN west AND east)
   ORDER BY content_id`;
 
 function toRow(place: StoredPlace): Row {
-  const { names, photos, withdrawn } = place;
-  return { ...place, names: JSON.stringify(names), photos: JSON.stringify(photos), withdrawn: withdrawn ? 1 : 0 };
+  const { contentId, contentTypeId, cat3, kind, name, address, lat, lng, hours, restDays } = place;
+  const [names, photos] = [JSON.stringify(place.names), JSON.stringify(place.photos)];
+  const gone = Number(place.withdrawn ?? false);
+  return [contentId, contentTypeId, cat3, kind, name, names, address, lat, lng, hours, restDays, photos, gone];
 }
 
-function toPlace({ withdrawn, ...row }: Row): StoredPlace {
-  const place: Place = { ...row, names: JSON.parse(row.names), photos: JSON.parse(row.photos) };
-  return withdrawn ? { ...place, withdrawn: true } : place;
+function toPlace(row: Row): StoredPlace {
+  const [contentId, contentTypeId, cat3, kind, name, namesJson, address, lat, lng, hours, restDays, photosJson, gone] =
+    row;
+  const [names, photos] = [JSON.parse(namesJson), JSON.parse(photosJson)];
+  const place = { contentId, contentTypeId, cat3, kind, name, names, address, lat, lng, hours, restDays, photos };
+  return gone ? { ...place, withdrawn: true } : place;
 }
 
 function* toPlaces(rows: () => Iterable<Row>): Iterable<StoredPlace> {
@@ -58,10 +73,10 @@ function* toPlaces(rows: () => Iterable<Row>): Iterable<StoredPlace> {
 }
 
 export function createPlaceStore(db: Db): PlaceStore {
-  const upsert = db.prepare<Row>(UPSERT);
-  const one = db.prepare<[string], Row>(`${SELECT} WHERE content_id = ?`);
-  const all = db.prepare<[], Row>(`${SELECT} ORDER BY content_id`);
-  const within = db.prepare<[string], Row>(WITHIN);
+  const upsert = db.prepare<[Row]>(UPSERT);
+  const one = db.prepare<[string], Row>(`${SELECT} WHERE content_id = ?`).raw();
+  const all = db.prepare<[], Row>(`${SELECT} ORDER BY content_id`).raw();
+  const within = db.prepare<[string], Row>(WITHIN).raw();
   const count = db.prepare('SELECT count(*) FROM places WHERE NOT withdrawn').pluck();
   const revision = db.prepare('SELECT revision FROM place_revision').pluck();
 
