@@ -1,4 +1,4 @@
-import { buildPlaceIndex, findAlternatives, planDay, Refusal, type BusOption, type Course } from '@kfan/core';
+import { buildPlaceIndex, findAlternatives, planDay, Refusal, type BusOption, type Course, type Day } from '@kfan/core';
 import { randomUUID } from 'expo-crypto';
 import { ApiError, type PlannerApi } from './planner-api';
 
@@ -7,12 +7,15 @@ export type FixtureMode = 'ok' | 'slow' | 'unreachable' | 'refusing';
 const SLOW_MS = 4000;
 
 /** Sample figures, shown under a "Sample data" label. */
-function sampleLiveData(date: string): Omit<Course, keyof ReturnType<typeof planDay>> {
+function withSampleLiveData(day: Day): Course {
+  const { date, startPlaceNames: from, cityNames: to } = day;
   const fetchedAt = new Date().toISOString();
   const bus: BusOption = {
     kind: 'express',
-    fromTerminal: 'Sample A',
-    toTerminal: 'Sample B',
+    fromTerminal: from.ko ?? '',
+    toTerminal: to.ko ?? '',
+    fromNames: from,
+    toNames: to,
     runsPerDay: 12,
     firstDep: '06:00',
     lastDep: '22:00',
@@ -22,6 +25,7 @@ function sampleLiveData(date: string): Omit<Course, keyof ReturnType<typeof plan
     date,
   };
   return {
+    ...day,
     id: randomUUID(),
     status: 'draft',
     savedAt: null,
@@ -42,7 +46,7 @@ function sampleLiveData(date: string): Omit<Course, keyof ReturnType<typeof plan
     },
     busStatus: 'found',
     buses: [bus],
-    busesBack: [{ ...bus, fromTerminal: bus.toTerminal, toTerminal: bus.fromTerminal }],
+    busesBack: [{ ...bus, fromTerminal: bus.toTerminal, toTerminal: bus.fromTerminal, fromNames: to, toNames: from }],
     busDate: date,
     jeju: null,
     viaHub: null,
@@ -67,7 +71,7 @@ export function createFixturePlanner(): PlannerApi & { mode: FixtureMode } {
 
   const planner: ReturnType<typeof createFixturePlanner> = {
     mode: 'ok',
-    plan: (request) => answer(() => ({ ...planDay(request, places), ...sampleLiveData(request.date) })),
+    plan: (request) => answer(() => withSampleLiveData(planDay(request, places))),
     swap: (request) => answer(() => findAlternatives(request, places)),
     rate: () => answer(() => ({ date: '2027-01-04', krwPerUnit: { USD: 1000, EUR: 1250, JPY: 10 } })),
     sendPhoto: () => answer(() => undefined),

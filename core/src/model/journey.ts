@@ -6,6 +6,9 @@ export const busOptionSchema = z.object({
   kind: z.enum(['intercity', 'express']),
   fromTerminal: z.string(),
   toTerminal: z.string(),
+  /** What the catalogue calls the two terminals; only the Korean name where it has no entry. */
+  fromNames: namesSchema,
+  toNames: namesSchema,
   runsPerDay: z.int().positive(),
   /** Night coaches after midnight count as the last of the day, never the first. */
   firstDep: clockSchema,

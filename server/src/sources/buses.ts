@@ -1,4 +1,4 @@
-import { daysBetween, MINUTES_PER_DAY, toClock, type BusOption } from '@kfan/core';
+import { catalogue, daysBetween, MINUTES_PER_DAY, toClock, type BusOption, type Names } from '@kfan/core';
 import { z } from 'zod';
 import { compactDate, dashedDate, textField, type Gateway } from './gateway';
 
@@ -31,6 +31,7 @@ const rowSchema = z.object({
 interface Run {
   from: string;
   to: string;
+  ids: { from: string; to: string };
   grade: string;
   /** Minutes from the midnight that begins the day. Past 1440 for a night coach. */
   departure: number;
@@ -49,13 +50,20 @@ function terminalName(name: string): string {
   return name.replace(/\s*\(\d+\)$/, '');
 }
 
-function toRun(row: z.infer<typeof rowSchema>, date: string): Run {
+/** The start place with the fewest ids is the most exact: Dong Seoul rather than Seoul. */
+function namesOf(id: string, ko: string): Names {
+  const places = catalogue.startPlaces.filter((place) => place.terminalCodes.includes(id));
+  return places.sort((a, b) => a.terminalCodes.length - b.terminalCodes.length)[0]?.names ?? { ko };
+}
+
+function toRun(row: z.infer<typeof rowSchema>, date: string, ids: Run['ids']): Run {
   const departure = minutesSince(date, row.depPlandTime);
   const rideMin = TIME.test(row.arrPlandTime) ? minutesSince(date, row.arrPlandTime) - departure : 0;
   const fareKrw = Math.round(Number(row.charge));
   return {
     from: terminalName(row.depPlaceNm),
     to: terminalName(row.arrPlaceNm),
+    ids,
     grade: row.gradeNm,
     departure: departure <= LAST_NIGHT_COACH ? departure + MINUTES_PER_DAY : departure,
     rideMin: rideMin > 0 ? rideMin : null,
@@ -71,6 +79,8 @@ function summarise(kind: BusKind, date: string, runs: [Run, ...Run[]]): BusOptio
     kind,
     fromTerminal: first.from,
     toTerminal: first.to,
+    fromNames: namesOf(first.ids.from, first.from),
+    toNames: namesOf(first.ids.to, first.to),
     // A run can be listed twice, or under two ids of its terminal.
     runsPerDay: new Set(runs.map((run) => `${run.departure} ${run.grade}`)).size,
     firstDep: toClock(first.departure),
@@ -90,7 +100,7 @@ async function fetchRuns(gateway: Gateway, kind: BusKind, from: string, to: stri
     query: { _type: 'json', depTerminalId: from, arrTerminalId: to, depPlandTime: compactDate(date) },
     row: rowSchema,
   });
-  const runs = rows.map((row) => toRun(row, date));
+  const runs = rows.map((row) => toRun(row, date, { from, to }));
   return kind === 'intercity' && runs.length === 1 && runs[0]?.departure === PLACEHOLDER_DEPARTURE ? [] : runs;
 }
 

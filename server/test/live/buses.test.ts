@@ -98,6 +98,7 @@ describe.concurrent('getting there', () => {
     expect(journey).toMatchObject({ busStatus: 'found', busDate: TODAY, jeju: null, viaHub: null });
     expect(journey.buses[0]).toMatchObject({ firstDep: expect.stringMatching(/^0[67]/), lastDep: '00:30' });
     expect(journey.buses[0]?.fareKrw).toBeGreaterThan(0);
+    expect(journey.buses[0]?.fromNames.en).toMatch(/^Incheon Airport Terminal [12]$/);
     expect(journey.busesBack[0]?.fromTerminal).toBe(journey.buses[0]?.toTerminal);
   });
 

@@ -13,9 +13,8 @@ type Props = { bus: BusOption; courseDate: string; rate?: RateTable };
 export function BusCard({ bus, courseDate, rate }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const ends = [bus.fromTerminal, bus.toTerminal];
-  const route = ends.map((ko) => format.name({ ko })).join(' → ');
-  const ticketRoute = ends.join(' → ');
+  const route = `${format.name(bus.fromNames)} → ${format.name(bus.toNames)}`;
+  const ticketRoute = `${bus.fromTerminal} → ${bus.toTerminal}`;
   const service = [
     t(`journey.${bus.kind}`),
     t('journey.runs', { count: bus.runsPerDay }),

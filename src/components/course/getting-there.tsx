@@ -18,13 +18,12 @@ const JEJU_TEXT = { to: 'journey.jejuTo', from: 'journey.jejuFrom', within: 'jou
 /** Why there are no buses to list, and the guide that helps instead. */
 function NoBus({ course }: { course: Course }): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
   const { busStatus, jeju } = course;
   if (busStatus === 'found') return null;
   const local = jeju === 'within' || busStatus === 'sameCity';
   return (
     <Panel px={14} pt={14} pb={8} gap={4}>
-      <Txt>{jeju ? t(JEJU_TEXT[jeju]) : t(`journey.${busStatus}`, { city: format.text(course.cityNames) })}</Txt>
+      <Txt>{jeju ? t(JEJU_TEXT[jeju]) : t(`journey.${busStatus}`)}</Txt>
       <XStack>
         <Button
           small
