@@ -1,4 +1,4 @@
-import { buildPlaceIndex, reachBoxes, type PlaceIndex } from '@kfan/core';
+import { buildPlaceIndex, catalogue, reachBoxes, type PlaceIndex } from '@kfan/core';
 import type { PlaceStore } from '../store/places';
 
 /** A sync changes the store all the time. Resting this many times a reload's length keeps reloads to 2% of the time. */
@@ -13,7 +13,10 @@ export interface CurrentPlaces {
 /** Gives the planner's index of the store, reloaded after any process has changed a place. */
 export function watchPlaces(store: PlaceStore): () => CurrentPlaces {
   const boxes = reachBoxes();
-  const load = (): CurrentPlaces => ({ index: buildPlaceIndex(store.within(boxes)), stored: store.count() });
+  const load = (): CurrentPlaces => {
+    const starters = catalogue.starterPlaces.filter(({ contentId }) => !store.get(contentId)?.withdrawn);
+    return { index: buildPlaceIndex(store.within(boxes), starters), stored: store.count() };
+  };
   let revision = store.revision();
   let current = load();
   let restUntil = 0;
