@@ -8,7 +8,8 @@ let startPlaces: ((query: string) => StartPlace[]) | undefined;
 /** Titles by name in any language, alias or city, best first. A blank query gives them all. */
 export function searchTitles(query: string): Title[] {
   titles ??= createMatcher(catalogue.titles, (title) => ({
-    names: [...Object.values(title.names), ...title.aliases],
+    names: Object.values(title.names),
+    aliases: title.aliases,
     places: Object.values(cityOf(title).names),
   }));
   return titles(query);
@@ -16,7 +17,8 @@ export function searchTitles(query: string): Title[] {
 
 export function searchStartPlaces(query: string): StartPlace[] {
   startPlaces ??= createMatcher(catalogue.startPlaces, (place) => ({
-    names: [...Object.values(place.names), ...place.aliases],
+    names: Object.values(place.names),
+    aliases: place.aliases,
     places: Object.values(cityById(place.cityId ?? '')?.names ?? {}),
   }));
   return startPlaces(query);

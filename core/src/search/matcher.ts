@@ -1,13 +1,14 @@
 import uFuzzy from '@leeoniya/ufuzzy';
 import { disassemble, getChoseong } from 'es-hangul';
 
-/** What an item is called, and (ranked lower) where it is. */
-export type Terms = { names: string[]; places: string[] };
+/** What an item is called, what else fans call it, and where it is, in falling rank. */
+type Terms = { names: string[]; aliases: string[]; places: string[] };
 
 type Key = { item: number; text: string; initials: string; penalty: number };
 
 const MAX_QUERY_LENGTH = 80;
 const MIN_TYPO_LENGTH = 4;
+const ALIAS_PENALTY = 0.5;
 const PLACE_PENALTY = 2;
 
 /** Drops case, accents, width, spacing and punctuation. Hangul becomes letters, so a half-typed syllable matches. */
@@ -42,10 +43,12 @@ const oneTypo = new uFuzzy({
 /** Builds a search over items. It answers best first, and tries one typo only when nothing matches as typed. */
 export function createMatcher<T>(items: T[], termsOf: (item: T) => Terms): (query: string) => T[] {
   const keys: Key[] = items.flatMap((entry, item) => {
-    const { names, places } = termsOf(entry);
+    const { names, aliases, places } = termsOf(entry);
     const keysOf = (texts: string[], penalty: number): Key[] =>
       [...new Set(texts)].map((text) => ({ item, text: fold(text), initials: initialsOf(text), penalty }));
-    return [...keysOf(names, 0), ...keysOf(places, PLACE_PENALTY)];
+    // "V (BTS)" is also called "V".
+    const spoken = names.flatMap((name) => [name, name.replace(/[(（].*/, '')]);
+    return [...keysOf(spoken, 0), ...keysOf(aliases, ALIAS_PENALTY), ...keysOf(places, PLACE_PENALTY)];
   });
   const texts = keys.map((key) => key.text);
 
