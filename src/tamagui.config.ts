@@ -66,6 +66,9 @@ const config = createTamagui({
     fastSchemeChange: false,
     shouldAddPrefersColorThemes: false,
     disableSSR: true,
+    // Lay out as React Native does, so that the web build shows what a phone would.
+    defaultPosition: 'relative',
+    styleCompat: 'react-native',
   },
 });
 

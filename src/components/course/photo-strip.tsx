@@ -1,4 +1,4 @@
-import type { StopPlace } from '@kfan/core';
+import type { Photo, StopPlace } from '@kfan/core';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -33,7 +33,9 @@ export function PhotoStrip({ place, photoFiles, children }: PropsWithChildren<Pr
   const { t } = useTranslation();
   const name = useFormat().name(place.names);
   const [width, setWidth] = useState(0);
-  const { photos } = place;
+  const [failed, setFailed] = useState<string[]>([]);
+  const sourceOf = ({ url }: Photo): string => photoFiles?.[url] ?? url;
+  const photos = place.photos.filter((photo) => !failed.includes(sourceOf(photo)));
   const height = photos.length > 0 ? 168 : 96;
 
   return (
@@ -51,7 +53,12 @@ export function PhotoStrip({ place, photoFiles, children }: PropsWithChildren<Pr
         >
           {photos.map((photo, index) => (
             <View key={photo.url} width={width} height={height}>
-              <PlacePhoto photo={photo} path={photoFiles?.[photo.url]} alt={name}>
+              <PlacePhoto
+                photo={photo}
+                path={photoFiles?.[photo.url]}
+                alt={name}
+                onFail={() => setFailed((sources) => [...sources, sourceOf(photo)])}
+              >
                 {photos.length > 1 && <CornerLabel corner="topLeft" text={`${index + 1}/${photos.length}`} />}
                 <CornerLabel corner="bottomLeft" text={name} detail={creditOf(photo, t)} />
               </PlacePhoto>

@@ -31,7 +31,7 @@ export const TitleCard = memo(function TitleCard({ title }: { title: Title }): R
             {format.text(title.names)}
           </Txt>
           <Txt kind="small" fontSize={11} lineHeight={15}>
-            {`${format.text(cityOf(title).names)} · ${t('discover.spots', { count: title.spotIds.length })}`}
+            {`${format.text(cityOf(title).names)}\n${t('discover.spots', { count: title.spotIds.length })}`}
           </Txt>
         </YStack>
       </Panel>

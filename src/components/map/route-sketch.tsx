@@ -73,7 +73,13 @@ export function RouteSketch({ stops, margin, selected, onSelect }: RouteViewProp
   const box = onSelect ? TOUCH_SIZE : SMALL_PIN;
 
   return (
-    <View flex={1} bg="$accentSoft" overflow="hidden" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View
+      testID="route-sketch"
+      flex={1}
+      bg="$accentSoft"
+      overflow="hidden"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       {width > 0 && (
         <>
           <View position="absolute" inset={0} aria-hidden>

@@ -24,13 +24,14 @@ type Props = PropsWithChildren<{
   /** The downloaded copy, if there is one. */
   path?: string;
   alt: string;
+  onFail?: () => void;
 }>;
 
 /**
  * Fills its parent once the photo has loaded, and until then lets the drawn cover beneath show. The children (its
  * credit) appear with it. Only a Type 1 photo may be cropped.
  */
-export function PlacePhoto({ photo, path, alt, children }: Props): ReactElement {
+export function PlacePhoto({ photo, path, alt, onFail, children }: Props): ReactElement {
   const local = useFileUri(path);
   const uri = path ? local : photoAddress(photo.url);
   const [loaded, setLoaded] = useState(false);
@@ -43,6 +44,7 @@ export function PlacePhoto({ photo, path, alt, children }: Props): ReactElement 
           contentFit={photo.licence === 'Type1' ? 'cover' : 'contain'}
           style={{ flex: 1 }}
           onLoad={() => setLoaded(true)}
+          onError={onFail}
         />
       )}
       {loaded && children}

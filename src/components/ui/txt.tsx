@@ -4,6 +4,8 @@ import { styled, Text } from 'tamagui';
 export const Txt = styled(Text, {
   fontFamily: '$body',
   color: '$color',
+  // A browser would centre the text of a button.
+  text: 'left',
   variants: {
     kind: {
       display: { fontSize: 28, lineHeight: 38, fontWeight: '700' },
