@@ -1,10 +1,11 @@
 /** Finds the best day: on the shortlist first, then among ever more places before any rule is let give way. */
 import type { StopPlace } from '../model/course';
-import { DAY_SIZE, LAST_END, STAY_MIN } from './rules';
+import { DAY_SIZE, LAST_END } from './rules';
 import { shortlist, type Outing } from './shortlist';
+import { isConceivable } from './solver/conceivable';
 import { goalsInOrder, type Goal } from './solver/goals';
 import { buildProblem, spotVisits, type Problem, type Visit } from './solver/problem';
-import { isConceivable, recipesFor } from './solver/recipe';
+import { recipesFor } from './solver/recipe';
 import { createSearch } from './solver/search';
 
 export interface Choice {
@@ -13,32 +14,34 @@ export interface Choice {
   start: number;
 }
 
-interface Attempt {
-  /** Empty if no goal could be met. */
+export interface Attempt {
+  problem: Problem;
+  /** Null if no goal could be met. */
+  met: Goal | null;
   stops: Visit[];
   /** The better goals that failed, best first. */
   missed: Goal[];
-  problem: Problem;
 }
 
-/** How many times the shortlist's size each further look is. */
-const WIDER = [3, 9, 27];
-const MAX_STEPS = 5000;
+/** How many times the shortlist's size each further look is. The last takes in every place. */
+const WIDER = [3, 9, Infinity];
+/** Keeps a hopeless look among hundreds of places short. */
+const MAX_STEPS = 20_000;
 const START_STEP_MIN = 30;
 
 const visitsOn = (problem: Problem, order: number[]): Visit[] => order.map((at) => problem.visits[at]!);
 
 /** The best goal that these visits can meet, by the cheapest route. Exact. */
-function solve(visits: Visit[], outing: Outing): Attempt {
+export function solve(visits: Visit[], outing: Outing): Attempt {
   const problem = buildProblem(visits, outing);
   const search = createSearch(problem);
   const missed: Goal[] = [];
   for (const goal of goalsInOrder(visits, outing.area.terminal, outing.length)) {
     const route = search.cheapest(recipesFor(goal, problem));
-    if (route) return { stops: visitsOn(problem, route.order), missed, problem };
+    if (route) return { problem, met: goal, stops: visitsOn(problem, route.order), missed };
     missed.push(goal);
   }
-  return { stops: [], missed, problem };
+  return { problem, met: null, stops: [], missed };
 }
 
 /** The stops of some route among `visits` that meets the earliest of `goals` that any does. */
@@ -52,37 +55,50 @@ function findBetter(visits: Visit[], goals: Goal[], outing: Outing): Visit[] {
   return [];
 }
 
-function bestDay(outing: Outing, breadths: number[]): Visit[] {
+/** Whether a goal would only add stops to a day that has enough. */
+function onlyAddsStops(goal: Goal, { met, problem }: Attempt): boolean {
+  if (met === null || met.stops < DAY_SIZE[problem.length].minStops) return false;
+  return (['spots', 'fed', 'inTime', 'cafe', 'lead'] as const).every((key) => goal[key] === met[key]);
+}
+
+/** A wider look only has to show that a better day exists. Its stops then join the shortlist for the exact search. */
+function bestDay(outing: Outing): Visit[] {
   let list = shortlist(outing, 1);
   let attempt = solve(list.visits, outing);
-  for (const breadth of breadths) {
+  for (const breadth of WIDER) {
     if (list.unlisted.size === 0) break;
-    const hopes = attempt.missed.filter((goal) => isConceivable(goal, attempt.problem, list.unlisted));
+    const hopes = attempt.missed
+      .filter((goal) => breadth < Infinity || !onlyAddsStops(goal, attempt))
+      .filter((goal) => isConceivable(goal, attempt.problem, list.unlisted));
     if (hopes.length === 0) break;
     list = shortlist(outing, breadth);
     const better = findBetter(list.visits, hopes, outing);
     if (better.length === 0) continue;
     const ids = new Set([...attempt.problem.visits, ...better].map(({ place }) => place.refId));
-    attempt = solve(
-      list.visits.filter(({ place }) => ids.has(place.refId)),
-      outing,
-    );
+    const visits = list.visits.filter(({ place }) => ids.has(place.refId));
+    attempt = solve(visits, outing);
   }
   return attempt.stops;
 }
 
+/** Every half hour after the start, and each time at which a fan spot opens. */
+function laterStarts({ area, date, start }: Outing): number[] {
+  const starts = new Set(spotVisits(area.spots, date, start).map(({ windows }) => windows[0]!.from));
+  for (let time = start + START_STEP_MIN; time < LAST_END; time += START_STEP_MIN) starts.add(time);
+  return [...starts].filter((time) => time > start).sort((a, b) => a - b);
+}
+
 /** The day to plan. It starts late only where that brings it nearer the minimum size. A fan spot must be open. */
 export function chooseStops(outing: Outing): Choice {
+  let { start } = outing;
+  let stops = bestDay(outing);
   const { minStops } = DAY_SIZE[outing.length];
-  let best = { stops: bestDay(outing, WIDER), start: outing.start };
-  const later = new Set<number>();
-  for (let start = outing.start + START_STEP_MIN; start <= LAST_END - STAY_MIN.fanspot; start += START_STEP_MIN)
-    later.add(start);
-  for (const { windows } of spotVisits(outing.area.spots, outing.date, outing.start)) later.add(windows[0]!.from);
-  for (const start of [...later].sort((a, b) => a - b)) {
-    if (best.stops.length >= minStops) break;
-    const stops = bestDay({ ...outing, start }, []);
-    if (stops.length > best.stops.length) best = { stops, start };
+  for (const time of stops.length < minStops ? laterStarts(outing) : []) {
+    const later = { ...outing, start: time };
+    if (solve(shortlist(later, 1).visits, later).stops.length <= stops.length) continue;
+    start = time;
+    stops = bestDay(later);
+    if (stops.length >= minStops) break;
   }
-  return { places: best.stops.map(({ place }) => place), start: best.start };
+  return { places: stops.map(({ place }) => place), start };
 }

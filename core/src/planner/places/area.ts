@@ -25,7 +25,7 @@ export interface Area {
 /** Each better place by the same spot or road pushes a candidate back this far, which spreads the front of the list. */
 const CROWDING_MIN = 2;
 
-/** More of one kind than the widest search takes in. The 26,916 places of the national list never reach it. */
+/** Bounds the widest search, whatever is imported. In the national list no title has this many of one kind. */
 const MOST_OF_A_KIND = 1000;
 
 interface Scored extends Candidate {

@@ -34,7 +34,7 @@ function priceOfMix(cafes: number, dinners: number, start: number): number {
 }
 
 /** `plentiful` slots are taken never to run out; the others have only the problem's visits. */
-function mixesFor(goal: Goal, problem: Problem, plentiful: ReadonlySet<Slot>): Mix[] {
+export function mixesFor(goal: Goal, problem: Problem, plentiful: ReadonlySet<Slot>): Mix[] {
   const usable = problem.visits.filter((visit) => isAllowed(visit, goal));
   const supply = (slot: Slot): number =>
     plentiful.has(slot) ? Infinity : usable.filter((visit) => visit.slot === slot).length;
@@ -71,7 +71,7 @@ function mixesFor(goal: Goal, problem: Problem, plentiful: ReadonlySet<Slot>): M
   return mixes;
 }
 
-function leadsFor(goal: Goal, { visits, start }: Problem): number[] {
+export function leadsFor(goal: Goal, { visits, start }: Problem): number[] {
   return [...visits.keys()].filter((at) => {
     const visit = visits[at]!;
     return visit.spot === goal.lead && isAllowed(visit, goal) && beginAt(visit.windows, start) !== null;
@@ -84,9 +84,4 @@ export function recipesFor(goal: Goal, problem: Problem): Recipe[] {
   return mixesFor(goal, problem, new Set())
     .map((mix) => ({ ...mix, leads: leads.filter((at) => covers(mix.quota, problem.visits[at]!.takes)) }))
     .filter((recipe) => recipe.leads.length > 0);
-}
-
-/** False when no further fillers for the `plentiful` slots, however well placed, could meet the goal. */
-export function isConceivable(goal: Goal, problem: Problem, plentiful: ReadonlySet<Slot>): boolean {
-  return (goal.lead === null || leadsFor(goal, problem).length > 0) && mixesFor(goal, problem, plentiful).length > 0;
 }
