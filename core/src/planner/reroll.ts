@@ -9,11 +9,11 @@ const SEED_SPREAD_MIN = 10;
 /** The price of keeping a filler, raised until half have changed. No detour outweighs the last. */
 const KEEP_PRICES_MIN = [12, 30, 1000];
 
-/** FNV-1a, so that a seed means the same on every machine. */
+/** FNV-1a and a last stir, so that a seed means the same on every machine. */
 function hash(seed: number, text: string): number {
   let value = 0x811c9dc5;
   for (const letter of `${seed}:${text}`) value = Math.imul(value ^ letter.charCodeAt(0), 0x01000193);
-  return value >>> 8;
+  return Math.imul(value ^ (value >>> 15), 0x85ebca6b) >>> 8;
 }
 
 /** Whether at least half of the old fillers are gone and at least half of the new ones are new. */

@@ -30,7 +30,7 @@ export interface Question {
   leads?: Site[];
 }
 
-const MAX_TRIES = 400_000;
+const MAX_TRIES = 1_000_000;
 
 /** A day from `sites` with at least these merits; null if there is none; `unsettled` if there are too many to try. */
 export function findDay(rules: Rulebook, sites: Site[], question: Question): Site[] | null | 'unsettled' {
@@ -43,6 +43,7 @@ export function findDay(rules: Rulebook, sites: Site[], question: Question): Sit
   const deadline = Math.min(lastEnd, merits.inTime ? start + SIZE[length].hours * 60 : Infinity);
   const lunchPlaces = open.filter((site) => feeds(site) && rules.lastBegin(site) >= 690);
   const canLunch = lunchPlaces.some((site) => range(690, 840).some((time) => rules.canBegin(site, time)));
+  const tried = new Set<string>();
   let tries = 0;
 
   /** Plain counting: whether what the walk still lacks could fit in the stops and the minutes that are left. */
@@ -71,6 +72,9 @@ export function findDay(rules: Rulebook, sites: Site[], question: Question): Sit
   function search(walk: Walk): Site[] | null | 'unsettled' {
     if (isAtLeast(meritsOf(walk, length), merits) && fillersAreNearSpots(walk.sites)) return walk.sites;
     if (walk.sites.length === SIZE[length].max || isHopeless(walk)) return null;
+    const state = [walk.sites.map(({ id }) => id).sort(), walk.sites.at(-1)?.id, walk.time, walk.lunch].join();
+    if (tried.has(state)) return null;
+    tried.add(state);
     for (const site of walk.sites.length === 0 ? (leads ?? open) : open) {
       if (++tries > MAX_TRIES) return 'unsettled';
       const next = rules.visit(walk, site);
