@@ -6,7 +6,9 @@ import { addDays } from '../src/time';
 const PIECES =
   `09:00 18:00 24:00 02:00 00:00 99:59 3시 11:00~21:00 15:00~17:00 22:00~04:00 ~ - , / ( ) [ ] ※ <br> < 1 12 0 월 일 토요일
   평일 주말 공휴일 3월~10월 13월 2월30일 하절기 둘째 마지막 설 추석 당일 연휴 다음날 경우 제외 제외한 휴무 정상 없음 매주 매월 준비시간
-  입장마감 까지 30분 전 9시간 일출 일몰 상시 익일 오후 숙박 전시관 Monday if holiday except pm to`.split(/\s+/);
+  입장마감 까지 30분 전 9시간 일출 일몰 상시 익일 오후 숙박 전시관 야간 1시간연장 9시간단축 Monday if holiday except pm to`.split(
+    /\s+/,
+  );
 
 const phrase = fc
   .array(fc.constantFrom(...PIECES, ' ', ' ', '\n'), { maxLength: 40, size: 'max' })

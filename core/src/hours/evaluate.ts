@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY } from '../time';
-import type { Day } from './calendar';
-import { type DaySet, NO, type Truth, YES } from './day-set';
+import { type Day, isWeekend } from './calendar';
+import { type DaySet, HOLIDAYS, NO, type Truth, WORKING_DAYS, YES } from './day-set';
 import type { Block, Limit, Schedule, Scope, Span } from './schedule';
 import type { Moment } from './token';
 
@@ -108,10 +108,18 @@ function spansOf(block: Block, day: Day): Span[] {
     const [closing = 0] = rule.times;
     if (last && closing > last.from) last.to = truth === YES ? closing : Math.min(last.to, closing);
   }
+  const extensions = limits('extension').map(({ rule, truth }) =>
+    Math.min(truth === YES ? Infinity : 0, ...rule.times),
+  );
+  const extension = extensions.length > 0 ? Math.min(...extensions) : 0;
+  if (last) last.to = Math.max(last.from + 1, last.to + extension);
   for (const { rule } of limits('break')) {
     for (const { from, to } of rule.breaks) spans = withoutBreak(spans, minutesOn(from, day), minutesOn(to, day));
   }
-  const times = limits('entry').flatMap(({ rule }) => rule.times);
+  // An earlier closing brings the last entry forward, but a later one may not put it back.
+  const times = limits('entry').flatMap(({ rule }) =>
+    rule.times.map((time) => (time < 0 ? time : time + Math.min(0, extension))),
+  );
   return spans.map((span, i) => withLastEntry(span, times, i === spans.length - 1));
 }
 
@@ -131,14 +139,35 @@ const orUnknown = (spans: Span[]): Span[] | null => (spans.length > 0 ? spans : 
 /** The hours common to every reading, or null when they share none. */
 const common = (readings: Span[][]): Span[] | null => orUnknown(readings.reduce(intersect));
 
+/** A holiday in the week, where the hours name weekdays and a Saturday or Sunday: what those days have in common. */
+function holidayOn(blocks: Block[], day: Day): Span[] | null {
+  const [weekday = [], ...weekend] = [day.weekday, 6, 0].map(
+    (other) => facilityOn(blocks, { ...day, weekday: other, holiday: false }) ?? [],
+  );
+  const open = weekend.filter((spans) => spans.length > 0);
+  return open.length > 0 ? common([weekday, ...open]) : null;
+}
+
+/** `평일 10:00~20:00 / 공휴일 10:00~19:00`: with no other days named, the holidays take in the weekend. */
+function namesOnlyHolidaysOff(blocks: Block[]): boolean {
+  const named = new Set(blocks.flatMap(({ scope }) => scope.days));
+  return named.size === 2 && named.has(WORKING_DAYS) && named.has(HOLIDAYS);
+}
+
 /** A facility's spans: none on a day that its hours leave out, and null if it is unsure whether they do. */
 function facilityOn(blocks: Block[], day: Day): Span[] | null {
   const holding = inForce(blocks, day);
   const [first] = holding;
-  if (!first) return [];
+  if (!first)
+    return !day.holiday && namesOnlyHolidaysOff(blocks) && isWeekend(day.weekday)
+      ? facilityOn(blocks, { ...day, holiday: true })
+      : [];
   // A vague season that stands beside other seasons takes the months that they leave.
   const fillsYear = blocks.length > 1 && blocks.every(({ scope }) => scope.season.length > 0);
-  if (holding.length === 1) return first.truth === YES || fillsYear ? orUnknown(spansOf(first.rule, day)) : null;
+  if (holding.length === 1) {
+    if (first.truth === YES || fillsYear) return orUnknown(spansOf(first.rule, day));
+    return day.holiday && first.rule.scope.days.includes(WORKING_DAYS) ? holidayOn(blocks, day) : null;
+  }
   const readings = holding.map(({ rule }) => spansOf(rule, day));
   const shifts = readings.flat().sort((a, b) => a.from - b.from);
   const areShifts =
@@ -146,11 +175,8 @@ function facilityOn(blocks: Block[], day: Day): Span[] | null {
   return areShifts && shifts.length > 0 ? shifts : common(readings);
 }
 
-/** The place's own hours if it gives any, or else the hours in which all its facilities are open. */
-export function spansOn({ own, facilities }: Schedule, day: Day): Span[] | null {
-  const spans = own.length > 0 ? facilityOn(own, day) : undefined;
-  if (spans === null || spans?.length) return spans;
-  const readings = facilities.map((blocks) => facilityOn(blocks, day));
-  if (readings.every((reading) => reading?.length === 0)) return spans ?? readings[0] ?? null;
-  return spans ? null : common(readings.map((reading) => reading ?? []));
+/** The main facility's hours. A day that they leave out is closed only if no other part is open on it. */
+export function spansOn({ main, others }: Schedule, day: Day): Span[] | null {
+  const spans = main.length > 0 ? facilityOn(main, day) : null;
+  return spans?.length === 0 && inForce(others, day).length > 0 ? null : spans;
 }

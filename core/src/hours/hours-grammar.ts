@@ -1,12 +1,20 @@
-import { MINUTES_PER_DAY } from '../time';
 import { type DaySet, perhaps } from './day-set';
+import { byFacility } from './facilities';
 import { attachLimits, type Layout, type WrittenLimit } from './limit-reach';
-import { couldBeBreak, isOvernightStay, minutesOf, overlaps } from './ranges';
-import type { Block, Limit, Schedule } from './schedule';
-import { daysOf, facilityOf, hasDays, type Heading, isNamed, LODGING, scopeOf, type Statement } from './statements';
+import { ALL_DAY, couldBeBreak, isOvernightStay, minutesOf, overlaps } from './ranges';
+import type { Limit, Schedule } from './schedule';
+import {
+  daysOf,
+  facilityOf,
+  hasDays,
+  type Heading,
+  isNamed,
+  LODGING,
+  scopeOf,
+  STAY,
+  type Statement,
+} from './statements';
 import type { Range } from './token';
-
-const ALL_DAY: Range = { from: 0, to: MINUTES_PER_DAY };
 
 /** A heading in force. A section outlasts its first times; any other heading ends at the next heading. */
 type OpenHeading = Heading & { isSection: boolean };
@@ -36,10 +44,15 @@ function nest(open: OpenHeading[], { headings, sections, inBrackets }: Statement
 }
 
 function addOpening(reading: Reading, statement: Statement, range: Range): void {
-  const headings = nest(reading.headings, statement);
-  if (!statement.inBrackets) reading.headings = headings;
-  const facility = isOvernightStay(range) ? LODGING : facilityOf(headings);
   const last = reading.blocks.at(-1);
+  const isNightShift = facilityOf(statement.headings) === '야간' && !hasDays(statement) && last !== undefined;
+  const headings = isNightShift ? reading.headings : nest(reading.headings, statement);
+  const isStay = isOvernightStay(range);
+  if (isStay && statement.inBrackets) return;
+  // Daytime hours after a night's stay are not the lodging's.
+  if (!statement.inBrackets) reading.headings = isStay ? headings.filter(({ axis }) => axis !== 'facility') : headings;
+  const name = facilityOf(headings);
+  const facility = isStay ? (name ? LODGING : STAY) : name;
   if (last?.facility === facility && !hasDays(statement) && !last.ranges.some((other) => overlaps(other, range))) {
     last.ranges.push(range);
     return;
@@ -65,11 +78,12 @@ function roleOf(statement: Statement, previous: WrittenLimit | null): TimeRole {
 
 function readRange(reading: Reading, statement: Statement, range: Range, role: TimeRole): void {
   const block = reading.blocks.at(-1);
-  const isBareAside = !role && statement.inBrackets && statement.headings.length === 0;
+  const isBare = !role && statement.headings.length === 0;
   const isBreak =
     statement.role === 'break' ||
     (role === 'break' && couldBeBreak(range, block, 240)) ||
-    ((role === 'lunch' || isBareAside) && couldBeBreak(range, block, 120));
+    ((role === 'lunch' || (isBare && statement.inBrackets)) && couldBeBreak(range, block, 120)) ||
+    (isBare && minutesOf(range)[0] >= 14 * 60 && couldBeBreak(range, block, 180));
   if (!block && role === 'entry') reading.opensByEntry = true;
   const isEntry =
     role === 'entry' && !reading.opensByEntry && !isNamed(statement) && (statement.role !== null || hasDays(statement));
@@ -97,17 +111,25 @@ function readDenial(reading: Reading, statement: Statement, followsBreak: boolea
   else if (value.kind === 'except' && !role && qualifiesHours) reading.closed.push(...daysOf(statement));
 }
 
-function read(reading: Reading, statement: Statement): void {
-  const { value } = statement;
+function read(reading: Reading, written: Statement): void {
+  const { value } = written;
   const { previous } = reading;
   reading.previous = null;
+  const role = roleOf(written, previous);
+  // `마지막 주문(평일) 14:40, 19:20`: a later time in a list keeps the days of the first.
+  const continuesList = previous && role === 'entry' && !written.role && value.kind === 'clock' && !hasDays(written);
+  const statement = continuesList ? { ...written, headings: previous.statement.headings } : written;
   switch (value.kind) {
     case 'range':
-      return readRange(reading, statement, value.range, roleOf(statement, previous));
+      return readRange(reading, statement, value.range, role);
     case 'clock':
-      return readClock(reading, statement, value.at, roleOf(statement, previous));
+      return readClock(reading, statement, value.at, role);
     case 'beforeClosing':
       return addLimit(reading, statement, 'entry', { times: [-value.minutes] });
+    case 'extension':
+      if (hasDays(statement) && (value.minutes < 0 || !isNamed(statement)))
+        addLimit(reading, statement, 'extension', { times: [value.minutes] });
+      return;
     case 'always':
       if (!statement.inNote && !statement.inBrackets) addOpening(reading, statement, ALL_DAY);
       return;
@@ -132,8 +154,5 @@ export function parseHours(statements: Statement[]): Schedule {
   };
   for (const statement of statements) read(reading, statement);
   attachLimits(reading);
-  const blocks = reading.garbled ? [] : reading.blocks;
-  const of = (name: string): Block[] => blocks.filter((block) => block.facility === name);
-  const names = [...new Set(blocks.map((block) => block.facility))].filter((name) => name && !name.includes(LODGING));
-  return { own: of(''), facilities: names.map(of), closed: reading.closed };
+  return { ...byFacility(reading.garbled ? [] : reading.blocks), closed: reading.closed };
 }

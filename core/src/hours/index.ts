@@ -4,6 +4,7 @@ import { spansOn } from './evaluate';
 import { parseHours } from './hours-grammar';
 import { memoise } from './memoise';
 import { joinDayPhrases } from './phrases';
+import { ALL_DAY } from './ranges';
 import { parseRestDays, type RestDays } from './rest-grammar';
 import { separateRestDays } from './rest-in-hours';
 import type { Block, Schedule, Span } from './schedule';
@@ -40,23 +41,34 @@ function impliesRestDays(blocks: Block[], tokens: Token[]): boolean {
   return blocks.length > 0 && !PLAIN_WEEK.map(dayOf).every(listed);
 }
 
-const readHours = memoise(CACHED_TEXTS, (text: string): Schedule & RestDays => {
+const readHours = memoise(CACHED_TEXTS, (text: string): Schedule & Pick<RestDays, 'stated'> => {
   const tokens = separateRestDays(tokensOf(text));
   const rest = parseRestDays(tokens.rest);
   const schedule = parseHours(splitStatements(inReadingOrder(tokens.hours)));
   return {
     ...schedule,
     closed: [...rest.closed, ...schedule.closed],
-    stated: rest.stated || impliesRestDays([...schedule.own, ...schedule.facilities.flat()], tokens.hours),
+    stated: rest.stated || impliesRestDays([...schedule.main, ...schedule.others], tokens.hours),
   };
 });
+
+/** `연중무휴 (물놀이장 월요일 휴무)`: a part's rest days leave open a place that never closes, unless it is the main part. */
+function restsOnlyInPart({ parts, neverCloses }: RestDays, { main }: Schedule): boolean {
+  if (parts.length === 0) return false;
+  const name = main[0]?.facility;
+  const isMain = !!name && parts.some((part) => part.includes(name) || name.includes(part));
+  return !isMain && (neverCloses || main.some(({ ranges }) => ranges.includes(ALL_DAY)));
+}
 
 /** The open spans of a date in minutes from its midnight: none on a closed day, and null when the text is not sure. */
 export function hoursOn(texts: Texts, date: string): Span[] | null {
   const day = dayOf(date);
   const hours = readHours(texts.hours ?? '');
   const rest = readRestDays(texts.restDays ?? '');
-  const closed = Math.max(anyCovers(rest.closed, day), anyCovers(hours.closed, day));
+  const closed = Math.max(
+    restsOnlyInPart(rest, hours) ? NO : anyCovers(rest.closed, day),
+    anyCovers(hours.closed, day),
+  );
   if (closed === YES) return [];
   const spans = spansOn(hours, day);
   if (spans?.length === 0) return rest.stated && rest.closed.length === 0 ? null : spans;

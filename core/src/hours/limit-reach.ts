@@ -24,7 +24,7 @@ const closingOf = (block: Block): number => Math.max(...block.ranges.map((range)
  */
 function blocksLimitedBy({ limit, statement, after }: WrittenLimit, { blocks, sections, limits }: Layout): Block[] {
   if (!after) return blocks;
-  if (limit.kind === 'closing') {
+  if (limit.kind === 'closing' || limit.kind === 'extension') {
     return statement.inBrackets ? [after] : blocks.filter((block) => block.facility === after.facility);
   }
   if (hasDays(statement)) return blocks;

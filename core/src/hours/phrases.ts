@@ -68,7 +68,7 @@ function dropGlossedNames(tokens: Token[]): Token[] {
   return tokens.filter((token, i) => {
     let next = i + 1;
     while (isA(tokens[next], 'list') && isNamedSeason(tokens[next + 1])) next += 2;
-    const gloss = tokens[isA(tokens[next], '(') ? next + 1 : next];
+    const gloss = tokens[isA(tokens[next], '(', ']') ? next + 1 : next];
     if (isNamedSeason(token)) return !isMonths(gloss) && !(isA(tokens[i - 1], '(') && isMonths(tokens[i - 2]));
     if (token.kind === 'when' && token.set === WORKING_DAYS && isWorkingWeek(tokens[i + 1])) return false;
     const isWeekly = (other: Token | undefined): boolean => other?.kind === 'when' && other.set.form === 'weekly';

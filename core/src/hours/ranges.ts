@@ -2,6 +2,8 @@ import { MINUTES_PER_DAY } from '../time';
 import type { Block } from './schedule';
 import type { Range } from './token';
 
+export const ALL_DAY: Range = { from: 0, to: MINUTES_PER_DAY };
+
 /** A range with no date at hand, taking daylight as 06:00 to 18:00. */
 export const minutesOf = ({ from, to }: Range): [number, number] => [
   typeof from === 'number' ? from : 360,

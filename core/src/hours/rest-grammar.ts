@@ -1,4 +1,5 @@
 import { type DaySet, EVERY_DAY, OTHERWISE, perhaps, recurs, within, without } from './day-set';
+import { partsNamed } from './facilities';
 import { applyHolidayRule, isHolidayRule } from './moved-rest-days';
 import { endOfBracketedDays } from './phrases';
 import { has, isA, setsOf, type Token } from './token';
@@ -7,6 +8,10 @@ export interface RestDays {
   closed: DaySet[];
   /** The text surely states its rest days, or that there are none. */
   stated: boolean;
+  /** The text opens by saying that there are none. */
+  neverCloses: boolean;
+  /** The parts of the place whose rest days these are. Empty if any are not tied to a part. */
+  parts: string[];
 }
 
 interface Clause {
@@ -26,6 +31,17 @@ function putSeasonsFirst(tokens: Token[]): Token[] {
     ordered.splice(i, end - i, { kind: 'list' }, ...inside, token, { kind: 'list' });
   });
   return ordered;
+}
+
+/** `(7월~8월)을 제외한 화요일`: the brackets set nothing aside. */
+function unbracketExcluded(tokens: Token[]): Token[] {
+  const brackets = tokens.flatMap((_, i) => {
+    const end = endOfBracketedDays(tokens, i);
+    return isA(tokens[end], 'excluding') && isA(tokens[end + 1], 'when', 'weekly') && !isA(tokens[i - 1], 'when')
+      ? [i, end - 1]
+      : [];
+  });
+  return tokens.filter((_, i) => !brackets.includes(i));
 }
 
 function splitClauses(tokens: Token[]): Clause[] {
@@ -115,10 +131,20 @@ function applyClause(closed: DaySet[], clause: Clause): DaySet[] {
   return [...closed, ...(unsure ? days.map(perhaps) : days)];
 }
 
+function partsClosed(clauses: Clause[]): string[] {
+  const names = clauses
+    .filter(({ tokens }) => has(tokens, 'suspended') || (has(tokens, 'when') && !isHolidayRule(tokens)))
+    .map(({ tokens }) => tokens.slice(tokens.findIndex((token) => token.kind === 'neverClosed') + 1))
+    // `월요일은 포장만 가능` names the part that stays open.
+    .map((tokens) => (has(tokens, 'open') ? [] : partsNamed(tokens)));
+  return names.every((named) => named.length > 0) ? names.flat() : [];
+}
+
 export function parseRestDays(tokens: Token[]): RestDays {
-  const clauses = splitClauses(putSeasonsFirst(tokens));
+  const clauses = splitClauses(putSeasonsFirst(unbracketExcluded(tokens)));
   const closed = clauses.reduce(applyClause, []);
   const main = clauses.flatMap((clause) => (clause.aside ? [] : clause.tokens));
   const stated = has(main, 'when', 'neverClosed', 'none', 'always') && !has(main, 'varies', 'sometimes');
-  return { closed, stated };
+  const first = tokens.find((token) => isA(token, 'when', 'neverClosed', 'none'));
+  return { closed, stated, neverCloses: isA(first, 'neverClosed', 'none'), parts: partsClosed(clauses) };
 }

@@ -1,7 +1,8 @@
 import { isHolidayRule } from './moved-rest-days';
 import { has, isA, type Token } from './token';
 
-const isTime = (token: Token | undefined): boolean => isA(token, 'range', 'clock', 'always', 'beforeClosing');
+const isTime = (token: Token | undefined): boolean =>
+  isA(token, 'range', 'clock', 'always', 'beforeClosing', 'extension');
 
 /** How many tokens at the start of a run without times speak of rest days. Days that lead to times do not. */
 function restLength(run: Token[], leadsToTime: boolean): number {

@@ -7,12 +7,12 @@ export interface Scope {
   days: DaySet[];
 }
 
-/** Something that shortens a block's hours. With no values, it lifts a wider limit: "no break at weekends". */
+/** Something that alters a block's hours. With no values, it lifts a wider limit: "no break at weekends". */
 export interface Limit {
-  kind: 'break' | 'entry' | 'closing';
+  kind: 'break' | 'entry' | 'closing' | 'extension';
   scope: Scope;
   breaks: Range[];
-  /** Clock times, or minutes before closing as negative numbers. */
+  /** Clock times, or minutes from closing: negative for an entry before it, and of either sign for an extension. */
   times: number[];
 }
 
@@ -26,10 +26,10 @@ export interface Block {
 }
 
 export interface Schedule {
-  /** The hours of the place as a whole. */
-  own: Block[];
-  /** The hours of each named part of it, lodging aside. */
-  facilities: Block[][];
+  /** The hours of the place as a whole, or else of its main facility. */
+  main: Block[];
+  /** The hours of its other parts, lodging aside. */
+  others: Block[];
   /** Days that the hours themselves shut, or put in doubt. */
   closed: DaySet[];
 }

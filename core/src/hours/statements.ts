@@ -19,6 +19,8 @@ export interface Statement {
 }
 
 export const LODGING = 'lodging';
+/** Stands for a night's stay that has no name, and so may be all that the place offers. */
+export const STAY = 'stay';
 
 export function scopeOf(headings: Heading[]): Scope {
   const scope: Scope = { season: [], days: [] };
@@ -80,7 +82,9 @@ export function splitStatements(tokens: Token[]): Statement[] {
         pending = outsideBrackets.pop() ?? pending;
         break;
       case 'note':
-        inNote = statements.length > 0;
+        // Under a heading of days, the mark is only a bullet.
+        if (!inNote && pending.sections > 0 && !facilityOf(pending.headings)) break;
+        inNote ||= statements.length > 0 && outsideBrackets.length === 0;
         pending = nothing();
         break;
       case '[':
@@ -89,6 +93,8 @@ export function splitStatements(tokens: Token[]): Statement[] {
         inNote = false;
         break;
       case ']':
+        // `[일일개장]` names no facility, and so returns to the place as a whole.
+        if (pending.headings.length === 0 && !pending.role) pending.headings.push({ axis: 'facility', name: '' });
         pending.sections = pending.headings.length;
         break;
       case 'line':
@@ -99,6 +105,7 @@ export function splitStatements(tokens: Token[]): Statement[] {
       case 'clock':
       case 'always':
       case 'beforeClosing':
+      case 'extension':
       case 'none':
       case 'except':
       case 'garbled':

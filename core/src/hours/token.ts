@@ -39,7 +39,7 @@ export type Token =
   | { kind: 'word'; text: string }
   | { kind: 'clock'; at: number }
   | { kind: 'range'; range: Range }
-  | { kind: 'beforeClosing'; minutes: number }
+  | { kind: 'beforeClosing' | 'extension'; minutes: number }
   | { kind: 'when'; set: DaySet }
   | { kind: 'weeks'; weeks: number[] }
   | { kind: 'festival'; festival: Festival; part: FestivalPart }

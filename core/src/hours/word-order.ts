@@ -3,6 +3,10 @@ import { has, isA, type Token } from './token';
 
 const isTime = (token: Token | undefined): boolean => isA(token, 'range', 'clock');
 
+/** Whether a chain of times and bracketed days from `start` ends in days, so that each bracket follows its time. */
+const daysTrail = (tokens: Token[], start: number): boolean =>
+  start >= 0 && (!isTime(tokens[start]) || daysTrail(tokens, endOfBracketedDays(tokens, start + 1)));
+
 /** `15:00~17:00(평일)` becomes `평일 15:00~17:00`, and `준비시간(평일)` loses its brackets. */
 function unbracketDays(tokens: Token[]): Token[] {
   const ordered: Token[] = [];
@@ -12,7 +16,7 @@ function unbracketDays(tokens: Token[]): Token[] {
       ordered.push(...tokens.slice(i, i + 1));
       continue;
     }
-    const follows = isTime(tokens[i - 1]) && !isTime(tokens[end]);
+    const follows = isTime(tokens[i - 1]) && daysTrail(tokens, end);
     ordered.splice(ordered.length - Number(follows), 0, ...tokens.slice(i + 1, end - 1));
     i = end - 1;
   }

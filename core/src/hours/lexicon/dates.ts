@@ -34,7 +34,7 @@ function readWeekdays(text: string): Token[] {
 const ORDINALS = ['첫|first', '둘|두|second', '셋|세|third', '넷|네|fourth', '다섯|fifth'].map(
   (word) => new RegExp(word),
 );
-const WEEK = String.raw`(?:첫|둘|두|셋|세|넷|네|다섯) ?(?:번 ?)?[째쨰재](?: ?주)?|첫 ?주|마지막 ?주?(?= ?[일월화수목금토,·])|(?<!\d)(?:[1-5] ?[,·/] ?)*[1-5] ?(?:번 ?째|째|번|주[차째]?)(?: ?주)?|\b(?:first|second|third|fourth|fifth|last|[1-5](?:st|nd|rd|th))\b(?! (?:day|week|order|entr|admi|tick|floor))`;
+const WEEK = String.raw`(?:첫|둘|두|셋|세|넷|네|다섯) ?(?:번 ?)?[째쨰재쩨](?: ?주)?|첫 ?주|마지막 ?주?(?= ?[일월화수목금토,·])|(?<!\d)(?:[1-5] ?[,·/] ?)*[1-5] ?(?:번 ?째|째|번|주[차째]?)(?: ?주)?|\b(?:first|second|third|fourth|fifth|last|[1-5](?:st|nd|rd|th))\b(?! (?:day|week|order|entr|admi|tick|floor))`;
 
 function readWeeks(text: string): Token[] {
   if (/마지막|last/.test(text)) return [{ kind: 'weeks', weeks: [sets.LAST_WEEK] }];
@@ -55,7 +55,7 @@ const THROUGH = / ?(?:~|(?<!mid)-|부터|\bto\b) ?(?:익년도?|다음 ?해|이�
 function readDate(text: string): [first: number, last: number] {
   const english = ENGLISH_MONTHS.findIndex((name) => text.includes(name));
   const [month = 0, day] = english < 0 ? numbersIn(text) : [english + 1, ...numbersIn(text)];
-  const start = /중순|mid/.test(text) ? 15 : /하순|late/.test(text) ? 21 : 1;
+  const start = /중순|mid/.test(text) ? 15 : /하순|말|late/.test(text) ? 21 : 1;
   const end = /중순|mid/.test(text) ? 15 : /초|early/.test(text) ? 10 : 31;
   return [month * 100 + (day ?? start), month * 100 + (day ?? end)];
 }
@@ -74,7 +74,7 @@ const festival = (pattern: string, ...festivals: Festival[]): Lexeme => [
 ];
 const yearly = (pattern: string, date: number): Lexeme => named(pattern, sets.dates(date, date));
 const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
-const HOLIDAY = String.raw`(?:(?:법정|국가|대체|임시|관공서의?|국) ?)?(?:공휴일|국경일)|법정 ?휴[무관]?일|(?:public|national|legal) holidays?`;
+const HOLIDAY = String.raw`(?:(?:법정|국가|대체|임시|관공서의?|국) ?)?(?:공휴일|국경일)|빨간 ?날|법정 ?휴[무관]?일|(?:public|national|legal|official) holidays?`;
 
 export const DATE_LEXEMES: Lexeme[] = [
   [`(?:${DATE}|${MONTH_NUMBER})${THROUGH.source}${DATE}|${DOTTED_DATE} ?~ ?${DOTTED_DATE}`, readDates],
@@ -96,7 +96,7 @@ export const DATE_LEXEMES: Lexeme[] = [
   named('(?:대체|임시) ?공?휴일', sets.perhaps(sets.HOLIDAYS)),
   named(HOLIDAY, sets.HOLIDAYS),
   named('말일|마지막 ?날', sets.MONTH_ENDS),
-  named('(?<!정기 ?|요일 |하는 )휴일', sets.DAYS_OFF),
+  named('(?<!정기 ?|요일 |하는 )휴일(?!제)', sets.DAYS_OFF),
   festival(
     String.raw`(?:day of )?(?:seollal|lunar new year(?:'s)?(?: day)?)(?: \((?:lunar|korean)[^)]*\))?`,
     'seollal',
@@ -119,8 +119,9 @@ export const DATE_LEXEMES: Lexeme[] = [
   yearly('광복절', 815),
   yearly('성탄절|크리스마스|christmas(?: day)?', 1225),
   named('그 ?외|나머지', sets.OTHERWISE),
+  ['봄[ ,·/]*여름[ ,·/]*가을[ ,·/]*겨울', () => [{ kind: 'neverClosed' }]],
   named('봄철? ?[~-] ?가을', sets.namedSeason([4, 5, 6, 7, 8, 9, 10], [3, 11])),
-  named('춘 ?[·,/]? ?추[계절]기?|간 ?절 ?기', sets.namedSeason([4, 5, 9, 10], [3, 6, 11])),
+  named('춘 ?[·,/]? ?추(?:[계절]기?|(?=[·,/]))|간 ?절 ?기', sets.namedSeason([4, 5, 9, 10], [3, 6, 11])),
   named('하 ?절 ?기?|하계(?! ?휴가)|여름(?! ?휴가)철?|summer', sets.namedSeason([5, 6, 7, 8, 9], [3, 4, 10, 11])),
   named('동 ?절 ?기?|동계|겨울철?|혹한기|winter', sets.namedSeason([12, 1, 2], [3, 4, 10, 11])),
   named('춘계|춘절기|봄철?|spring', sets.namedSeason([4, 5], [3])),

@@ -4,13 +4,13 @@ import type { Lexeme, Moment, Token } from '../token';
 const NOON = 720;
 const MERIDIEM = String.raw`(?:[ap]\.?m\b\.?)`;
 const DAY_PART = `(?:오전|오후|새벽|아침|저녁|밤|낮|\\b[ap]m)`;
-const DIGITAL = String.raw`\d{1,2} ?[:;] ?[0-5]\d(?::00)?(?: ?[시분](?![가-힣]))?`;
+const DIGITAL = String.raw`\d{1,2} ?[:;] ?[0-5]\d(?::00)?(?: ?[시분](?:(?![가-힣])|(?=까지|부터)))?`;
 const SPOKEN = String.raw`\d{1,2} ?시(?!간)(?: ?\d{1,2} ?분(?! ?전)| ?반)?`;
 const CLOCK = String.raw`(?:(?:${DAY_PART} ?)?(?<!\d)(?:${DIGITAL}|${SPOKEN}|\d{1,2}(?= ?${MERIDIEM}))(?: ?${MERIDIEM}(?! ?\d))?|자정|정오|midnight|noon)`;
-const SUN = String.raw`(?:(?:일출|일몰|해질 ?(?:때|녘|무렵)|sunrise|sunset)(?: ?(?:시간|시|직?[전후]|이[전후])(?![가-힣])|시)?)`;
+const SUN = String.raw`(?:(?:일출|일몰|해질 ?(?:때|녘|무렵)|sunrise|sunset)(?: ?(?:시간|시|직?[전후]|이[전후])(?![가-힣])| ?시(?![간설작]))?)`;
 const NEXT_DAY = String.raw`(?:\(?(?:익일|다음 ?날|명일|(?:the )?(?:next|following) day)\)?)`;
 /** `1800`, `18.00` and `18` are times only beside a sure one. */
-const BARE = String.raw`(?<![\d:.])\d{1,2}(?:\.?[0-5]0)?(?![\d:.]| ?[월일회부분인명층번])`;
+const BARE = String.raw`(?<![\d:.])\d{1,2}(?:\.?[0-5]0)?(?![\d:.]| ?(?:[월일회부분인명층번]|min))`;
 const HOUR = String.raw`(?<![\d:.-])(?:09|1\d|2[0-4])(?![\d:.-]| ?[월일회부분인명층번세])`;
 const TO = String.raw` ?(?:~+|-(?: ?-)?|부터 ?~?|에서|to|until) ?(?:${NEXT_DAY} ?)?`;
 const END = `(?:${CLOCK}|${SUN})`;
@@ -57,19 +57,29 @@ function readClock(text: string): Token[] {
   return typeof at === 'number' ? [{ kind: 'clock', at }] : [];
 }
 
-function readBefore(text: string): Token[] {
+function minutesIn(text: string): number {
   const hours = /(\d(?:\.5)?|한|두|one|an|two) ?(?:시간|h)/.exec(text)?.[1] ?? '0';
   const wholeHours = /두|two/.test(hours) ? 2 : /\d/.test(hours) ? Number(hours) : 1;
   const minutes = text.includes('반') ? 30 : Number(/(\d+) ?(?:분|m)/.exec(text)?.[1] ?? 0);
-  return [{ kind: 'beforeClosing', minutes: wholeHours * 60 + minutes }];
+  return wholeHours * 60 + minutes;
+}
+
+const readBefore = (text: string): Token[] => [{ kind: 'beforeClosing', minutes: minutesIn(text) }];
+
+function readExtension(text: string): Token[] {
+  const minutes = minutesIn(text);
+  if (minutes > NOON) return [{ kind: 'garbled' }];
+  return [{ kind: 'extension', minutes: text.includes('단축') ? -minutes : minutes }];
 }
 
 const HOURS = String.raw`(?:\d(?:\.5)?|한|두|one|an|two) ?(?:시간|hours?|hrs?)`;
 const MINUTES = String.raw`\d{1,3} ?(?:분|min(?:ute)?s?)`;
+const DURATION = String.raw`(?<!\d)(?:${HOURS}(?: ?${MINUTES}| ?반)?|${MINUTES})`;
 
 export const TIME_LEXEMES: Lexeme[] = [
   [RANGE, readRange],
-  [String.raw`(?<!\d)(?:${HOURS}(?: ?${MINUTES}| ?반)?|${MINUTES}) ?(?:이?전|before(?! sunrise)|prior)`, readBefore],
+  [`${DURATION} ?(?:이?전|before(?! sunrise)|prior)`, readBefore],
+  [`${DURATION}씩? ?(?:단축|연장(?!.{0,5}(?:가능|[될할] ?수)))`, readExtension],
   [`~ ?${CLOCK}`, (text) => [{ kind: 'until' }, ...readClock(text)]],
   [String.raw`\d{3,}:\d\d|\d\d:\d{3}|\d\d:\d(?!\d)`, () => [{ kind: 'garbled' }]],
   [CLOCK, readClock],

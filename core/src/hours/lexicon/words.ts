@@ -8,7 +8,7 @@ const WORDS: [Keyword | Mark, string][] = [
   ['suspended', '(?:^|일반인? ?)비공개|휴[무관업장] ?중(?:[이입으]|(?![가-힣]))|폐업|temporarily closed'],
   [
     'always',
-    String.raw`(?<![평비해])[상항]시(?! ?(?:예약|변동|접수))|24 ?시간|[연년]중 ?개방|제한 ?없음|24 ?h(?:ou)?rs?|24/7|always open`,
+    String.raw`(?<![평비해기이출운입])[상항]시(?![간설장]| ?(?:예약|변동|접수))|24 ?시간|[연년]중 ?개방|제한 ?없음|24 ?h(?:ou)?rs?|24/7|always open`,
   ],
   ['lunch', '점심 ?시간|중식 ?시간|lunch (?:break|time|hours?)'],
   [
@@ -17,7 +17,7 @@ const WORDS: [Keyword | Mark, string][] = [
   ],
   [
     'entry',
-    String.raw`마지막 ?(?:주문|입장)|라스트 ?오더|\bl\.?o\b\.?|(?<!일일 ?)입장(?![료권])|입산|매표|발권|주문|입관|입차|접수|last (?:orders?|entry|admission|call)|admissions?|entry|ticket(?:ing|s)?`,
+    String.raw`마지막 ?(?:주[문무]|입장|차(?![가-힣]))|최종 ?출입|이후 ?입장 ?(?:불가|금지|제한)|출입 ?신청|라스트 ?오더|\bl\.?o\b\.?|(?<!일일 ?)입장(?![료권])|입산|매표|발권|주문|입관|입차|탑승|접수|last (?:orders?|entry|admission|call)|admissions?|entry|ticket(?:ing|s)?`,
   ],
   [
     'lodging',
@@ -38,7 +38,7 @@ const WORDS: [Keyword | Mark, string][] = [
   ['except', '제외'],
   [
     'if',
-    String.raw`경우|겹[치칠]|중복|(?<=일|휴)이?면|일 ?때|(?<=휴일) ?때|(?<=휴일) ?시(?![가-힣])|\bif\b|\bwhen\b|\bunless\b`,
+    String.raw`경우|겹[치칠]|중복|(?<=일|휴)이?면|일 ?때|(?<=휴일) ?때|(?<=휴일일?) ?시(?![가-힣])|\bif\b|\bwhen\b|\bunless\b`,
   ],
   ['varies', '상이|다름|다르|달라|varies|vary'],
   ['none', String.raw`없[음이다습]|\bno\b|\bnone\b`],
@@ -59,4 +59,4 @@ export const WORD_LEXEMES: Lexeme[] = WORDS.map(([kind, pattern]) => [pattern, (
 
 /** Words that say nothing about when or where. Whatever else no lexeme claims may be the name of a facility. */
 export const FILLER =
-  /시간|이용|관람|출입|정기|매[월달년]|연중|기간|기준|기본|일반|일일|입장|그리고|또는|^분?전|점심|저녁|중식|석식|런치|디너|아침|조식|주간|평상?시|타임|\d+ ?(?:회차?|부|차)|부터|에는|[은는이가에의을를과와그인일만도함됨로]|\b(?:hours?|operating|opening|business|season|time|lunch|dinner|every|each|month|the|of|on|is|a|at|from|to|or|in|during)\b|[^가-힣a-z]/g;
+  /시간|이용|관람|출입|정기|매[월달년]|연중|기간|기준|기본|일반|일일|입장|그리고|또는|^분?전|^ ?중 ?$|점심|저녁|중식|석식|런치|디너|아침|조식|주간|평상?시|타임|분? ?간격|\d+ ?(?:회차?|부|차)|부터|에는|[은는이가에의을를과와그인일만도함됨로]|\b(?:hours?|operating|opening|business|season|time|lunch|dinner|every|each|month|the|of|on|is|a|at|from|to|or|in|during)\b|[^가-힣a-z]/g;
