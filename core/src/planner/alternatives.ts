@@ -11,8 +11,18 @@ import { visitWindows } from './opening';
 import type { PlaceIndex } from './places/place-index';
 import { areTwins, isSpotItself } from './places/same-place';
 import { fillerStopPlace, spotStopPlace } from './places/stop-place';
-import { DINNER, FILLER_REACH_M, LUNCH, MAX_CAFES, STAY_MIN, SWAP_REACH_M } from './rules';
-import { isCafe, isFanSpot, isRestaurant, isWithin } from './rules';
+import {
+  DINNER,
+  FILLER_REACH_M,
+  LUNCH,
+  MAX_CAFES,
+  STAY_MIN,
+  SWAP_REACH_M,
+  isCafe,
+  isFanSpot,
+  isRestaurant,
+  isWithin,
+} from './rules';
 
 const MAX_ALTERNATIVES = 5;
 

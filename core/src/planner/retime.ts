@@ -4,8 +4,18 @@ import { isLunarHoliday } from '../hours';
 import { noteSchema, type Day, type Note, type Stop, type StopPlace, type TravelMode } from '../model/course';
 import { toClock, toMinutes } from '../time';
 import { beginAt, clip, openSpans, visitWindows } from './opening';
-import { DAY_SIZE, DINNER, LAST_END, LUNCH, STAY_MIN } from './rules';
-import { isCafe, isFanSpot, isRestaurant, isWithin, spansLunchtime } from './rules';
+import {
+  DAY_SIZE,
+  DINNER,
+  LAST_END,
+  LUNCH,
+  STAY_MIN,
+  isCafe,
+  isFanSpot,
+  isRestaurant,
+  isWithin,
+  spansLunchtime,
+} from './rules';
 
 /** A stop that `retime` has yet to fill in. */
 export function untimedStop(place: StopPlace, arrive: string): Stop {
@@ -68,7 +78,6 @@ function notesOf(day: Day): Note[] {
   const end = endAt(day);
   const missesLunch = spansLunchtime(start, end) && !stops.some(isLunch);
   const noRestaurant = had('noRestaurant') && !stops.some(isRestaurant);
-  const holiday = isLunarHoliday(day.date);
   const holds: Record<Note, boolean> = {
     fewStops: had('fewStops'),
     shortDay: had('shortDay'),
@@ -80,7 +89,7 @@ function notesOf(day: Day): Note[] {
     fillerFirst: had('fillerFirst') && !isFanSpot(stops[0]!),
     littleToChange: had('littleToChange'),
     hoursUnconfirmed: stops.some((stop) => !stop.hoursConfirmed),
-    holidayHours: holiday,
+    holidayHours: isLunarHoliday(day.date),
     ferryNotIncluded: stops.some((stop) => stop.cautions?.includes('ferry')),
   };
   return noteSchema.options.filter((note) => holds[note]);

@@ -26,11 +26,11 @@ export interface Window {
   to: number;
 }
 
-export const LUNCH: Window = { from: 11.5 * HOUR, to: 14 * HOUR };
+export const LUNCH: Window = { from: 11 * HOUR + 30, to: 14 * HOUR };
 export const DINNER: Window = { from: 17 * HOUR, to: 24 * HOUR };
 
 /** A day that starts after 13:00 or is over by 12:30 leaves lunch to the fan. */
-export const LUNCH_DUE = { startsBy: 13 * HOUR, endsAfter: 12.5 * HOUR };
+export const LUNCH_DUE = { startsBy: 13 * HOUR, endsAfter: 12 * HOUR + 30 };
 
 export function spansLunchtime(start: number, end: number): boolean {
   return start <= LUNCH_DUE.startsBy && end > LUNCH_DUE.endsAfter;

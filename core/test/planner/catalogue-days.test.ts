@@ -1,7 +1,20 @@
 /** Every title's days, judged by the independent checker. The half that needs ../shared skips without it. */
 import { beforeAll, describe, expect, it } from 'vitest';
-import { addDays, buildPlaceIndex, canVisit, catalogue, daySchema, findAlternatives, planDay } from '../../src';
-import { rerollRequestFor, retime, swapAnswerSchema, swapRequestFor, swapStop, toClock } from '../../src';
+import {
+  addDays,
+  buildPlaceIndex,
+  canVisit,
+  catalogue,
+  daySchema,
+  findAlternatives,
+  planDay,
+  rerollRequestFor,
+  retime,
+  swapAnswerSchema,
+  swapRequestFor,
+  swapStop,
+  toClock,
+} from '../../src';
 import type { Day, PlaceIndex, PlanRequest, Title } from '../../src';
 import { checkDay, findEasyChange } from './support/checker';
 import { hasPlaceFile, readPlaceFile } from './support/place-file';

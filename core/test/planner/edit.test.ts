@@ -1,6 +1,17 @@
 import { describe, expect, it } from 'vitest';
-import { MAX_STAY_MIN, MIN_STAY_MIN, Refusal, changeStay, daySchema, dayTotals, isLastFanSpot } from '../../src';
-import { planRequestSchema, rerollRequestFor, swapRequestFor, swapStop } from '../../src';
+import {
+  MAX_STAY_MIN,
+  MIN_STAY_MIN,
+  Refusal,
+  changeStay,
+  daySchema,
+  dayTotals,
+  isLastFanSpot,
+  planRequestSchema,
+  rerollRequestFor,
+  swapRequestFor,
+  swapStop,
+} from '../../src';
 import { dayThrough, offer } from './support/edited-day';
 import { filler, idsOf, open, planIn, spot, town } from './support/world';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { daySchema, retime, toMinutes } from '../../src';
 import { spotVisits } from '../../src/planner/solver/problem';
@@ -20,15 +20,15 @@ describe('days on random places and hours', () => {
     fc.assert(property, { seed: 4, numRuns: 800, endOnFailure: true });
     const gaveWay = [
       'fewStops',
-      'shortDay',
       'longDay',
+      'shortDay',
       'noRestaurant',
       'noLunch',
       'noCafe',
       'lateStart',
       'fillerFirst',
     ];
-    expect([...notes]).toEqual(expect.arrayContaining(gaveWay));
+    expect(gaveWay.filter((note) => !notes.has(note))).toEqual([]);
   });
 
   it('are followable where the shortlist cannot hold every place', () => {

@@ -7,7 +7,7 @@ const listed = (world: World, breadth = 1) =>
   shortlist(outingIn(world), breadth).visits.map(({ place }) => place.refId);
 
 it('holds the best few of a crowd, and says which slots have more', () => {
-  const world = { spots, places: [...row('sight', 's', 30, 1200), filler('cafe', 'c', 100)] };
+  const world = { spots, places: [...row('sight', 's', 30, 1300), filler('cafe', 'c', 100)] };
   expect(listed(world).join(' ')).toBe('a s0 s1 s2 s3 s4 s5 s6 s7 s8 c');
   expect([...shortlist(outingIn(world), 1).unlisted]).toEqual(['sight']);
   expect(shortlist(outingIn(world), Infinity).unlisted.size).toBe(0);

@@ -55,9 +55,15 @@ function score({ place, price }: Filler, metres: number[], spotLegs: number[][])
 /** Ties go by content id, so that the order in which places were stored changes nothing. */
 const byScore = (a: Scored, b: Scored): number => a.score - b.score || (a.place.contentId < b.place.contentId ? -1 : 1);
 
+/** Drops those far down a very long list by a numeric sort, which is much quicker than ranking them. */
+function trim(scored: Scored[]): Scored[] {
+  if (scored.length <= MOST_OF_A_KIND) return scored;
+  const worst = new Int16Array(scored.map(({ score }) => score)).sort()[MOST_OF_A_KIND]!;
+  return scored.filter(({ score }) => score <= worst);
+}
+
 function rank(scored: Scored[]): Candidate[] {
-  const worst = Int16Array.from(scored.map(({ score }) => score)).sort()[MOST_OF_A_KIND] ?? Infinity;
-  const best = scored.filter(({ score }) => score <= worst).sort(byScore);
+  const best = trim(scored).sort(byScore);
   const crowd = new Map<number, number>();
   for (const candidate of best) {
     const ahead = crowd.get(candidate.anchor) ?? 0;

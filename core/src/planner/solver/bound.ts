@@ -23,23 +23,24 @@ export interface Rest {
   leaveBy: number;
 }
 
-/** For a quota, the rest after each visit. Rows are worked out when first asked for. */
-export type Bound = (left: Quota) => Rest[];
-
-/** The least cost of `rest` for a route that came from `site`, and so cannot go back there. */
-function costAvoiding(rest: Rest, site: number): number {
-  return rest.next === site ? rest.otherCost : rest.cost;
-}
-
 /** One way for a day to go on: a visit, and the rest after it. */
-interface Option {
+export interface Option {
   at: number;
   site: number;
+  /** With its toll. */
   price: number;
   after: Rest;
   /** The first and last time to get there so as to leave in time for `after`. */
   reachFrom: number;
   reachBy: number;
+}
+
+/** The ways to go on with a quota left. Each entry of the table is worked out when it is first needed. */
+export type Bound = (left: Quota) => Option[];
+
+/** The least cost of `rest` for a route that came from `site`, and so cannot go back there. */
+function costAvoiding(rest: Rest, site: number): number {
+  return rest.next === site ? rest.otherCost : rest.cost;
 }
 
 function optionOf({ visits, siteOf }: Problem, at: number, toll: number, after: Rest): Option | null {
@@ -56,7 +57,7 @@ function optionOf({ visits, siteOf }: Problem, at: number, toll: number, after: 
   return reachFrom <= reachBy ? { at, site: siteOf[at]!, price: price + toll, after, reachFrom, reachBy } : null;
 }
 
-/** The best of the options that can follow visit `from`. Most of a plan's time is spent in this loop. */
+/** The best of the options that can follow visit `from`. */
 function restAfter({ visits, travel, siteOf }: Problem, from: number, options: Option[]): Rest {
   const { windows, stayMin } = visits[from]!;
   const firstLeave = windows[0]!.from + stayMin;
@@ -87,24 +88,34 @@ function restAfter({ visits, travel, siteOf }: Problem, from: number, options: O
   return { cost, next, otherCost, leaveFrom, leaveBy };
 }
 
+/** The table's entries for one quota. `rests` are by the visit that was just made. */
+interface Row {
+  options: Option[];
+  rests: (Rest | undefined)[];
+}
+
 /** `tolls` are added to the visits' prices; tolls.ts says why. */
-export function createBound(problem: Problem, deadline: number, tolls: number[]): Bound {
+export function createBound(problem: Problem, deadline: number, tolls: Int16Array): Bound {
   const { visits } = problem;
   const done: Rest = { cost: 0, next: -1, otherCost: 0, leaveFrom: 0, leaveBy: deadline };
-  const rows = new Map<Quota, Rest[]>([[0, visits.map(() => done)]]);
+  const rows = new Map<Quota, Row>();
 
-  function fillRow(left: Quota): Rest[] {
-    const options: Option[] = [];
+  function restOf(from: number, left: Quota): Rest {
+    if (left === 0) return done;
+    const { options, rests } = rows.get(left) ?? addRow(left);
+    return (rests[from] ??= restAfter(problem, from, options));
+  }
+
+  function addRow(left: Quota): Row {
+    const row: Row = { options: [], rests: new Array<Rest>(visits.length) };
     for (let at = 0; at < visits.length; at++) {
       const { takes } = visits[at]!;
-      const option = covers(left, takes) && optionOf(problem, at, tolls[at]!, bound(left - takes)[at]!);
-      if (option) options.push(option);
+      const option = covers(left, takes) && optionOf(problem, at, tolls[at]!, restOf(at, left - takes));
+      if (option) row.options.push(option);
     }
-    const row = visits.map((_, from) => restAfter(problem, from, options));
     rows.set(left, row);
     return row;
   }
 
-  const bound: Bound = (left) => rows.get(left) ?? fillRow(left);
-  return bound;
+  return (left) => (rows.get(left) ?? addRow(left)).options;
 }

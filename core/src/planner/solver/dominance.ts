@@ -14,9 +14,12 @@ export type Dominance = (order: number[], left: Quota, standing: Standing) => bo
 /** With the first and last stops fixed, it takes two between them to have another order. */
 const FEWEST_TO_REORDER = 4;
 
-function keyOf(order: number[]): string {
-  const before = order.slice(0, -1).sort((a, b) => a - b);
-  return String.fromCharCode(...before, order[order.length - 1]!);
+/** The last visit, then the set of all the visits at 16 to a character. */
+function keyOf(order: number[], visitCount: number): string {
+  const words = new Array<number>(1 + Math.ceil(visitCount / 16)).fill(0);
+  words[0] = order[order.length - 1]!;
+  for (const at of order) words[1 + (at >> 4)]! |= 1 << (at & 15);
+  return String.fromCharCode(...words);
 }
 
 /** Being early is no advantage while a door is yet to open, since the wait for it might be too long. */
@@ -28,7 +31,7 @@ export function createDominance(problem: Problem): Dominance {
   const tried = new Map<string, Standing[]>();
   return (order, left, standing) => {
     if (order.length < FEWEST_TO_REORDER) return false;
-    const key = keyOf(order);
+    const key = keyOf(order, problem.visits.length);
     const rivals = tried.get(key) ?? [];
     for (const { leave, cost } of rivals) {
       if (cost > standing.cost || leave > standing.leave) continue;

@@ -30,7 +30,6 @@ interface Tree {
   bound: Bound;
   tolls: Tolls;
   isDominated: Dominance;
-  allowed: number[];
   order: number[];
   /** By site. */
   used: boolean[];
@@ -46,25 +45,25 @@ const toBeat = (run: Run): number => run.best?.cost ?? NEVER;
 
 /** The visits that can come next and may still cost less than `limit`, the most promising first. */
 function nextSteps(tree: Tree, last: Standing, left: Quota, limit: number): Step[] {
-  const { problem, recipe, order, used } = tree;
+  const { problem, recipe, tolls, order, used } = tree;
   const legs = order.length === 0 ? null : problem.travel[order[order.length - 1]!]!;
+  const mostRefund = refund(tolls, problem, used, sightsIn(left));
   const steps: Step[] = [];
-  for (const at of legs ? tree.allowed : recipe.leads) {
-    const visit = problem.visits[at]!;
-    const site = problem.siteOf[at]!;
-    if (used[site] || !covers(left, visit.takes)) continue;
+  for (const { at, site, price, after } of tree.bound(left)) {
     const leg = legs ? legs[at]! : 0;
-    const begin = beginAt(visit.windows, last.leave + leg);
-    if (begin === null) continue;
-    const leave = begin + visit.stayMin;
-    const rest = tree.bound(left - visit.takes)[at]!;
-    if (leave < rest.leaveFrom || leave > rest.leaveBy) continue;
+    const restCost = after.next >= 0 && used[after.next] ? after.otherCost : after.cost;
+    const floor = last.cost + leg + price + restCost - mostRefund;
+    if (floor >= limit || restCost === NEVER || used[site]) continue;
 
-    const restCost = rest.next >= 0 && used[rest.next] ? rest.otherCost : rest.cost;
-    if (restCost === NEVER) continue;
+    const visit = problem.visits[at]!;
+    const begin = beginAt(visit.windows, last.leave + leg);
+    if (begin === null || !(legs ? isAllowed(visit, recipe) : recipe.leads.includes(at))) continue;
+    const leave = begin + visit.stayMin;
+    if (leave < after.leaveFrom || leave > after.leaveBy) continue;
+
     const cost = last.cost + leg + visit.price + (begin - last.leave - leg) * WAIT_WEIGHT;
     used[site] = true;
-    const atLeast = cost + restCost - refund(tree.tolls, problem, used, sightsIn(left - visit.takes));
+    const atLeast = cost + restCost - refund(tolls, problem, used, sightsIn(left - visit.takes));
     used[site] = false;
     if (atLeast < limit) steps.push({ at, leave, cost, atLeast });
   }
@@ -104,9 +103,8 @@ export function createSearch(problem: Problem): Search {
 
       const bound = bounds.get(recipe.deadline) ?? createBound(problem, recipe.deadline, tolls.of);
       bounds.set(recipe.deadline, bound);
-      const allowed = [...visits.keys()].filter((at) => isAllowed(visits[at]!, recipe));
       const isDominated = createDominance(problem);
-      const tree = { problem, recipe, bound, tolls, isDominated, allowed, order: [], used: visits.map(() => false) };
+      const tree = { problem, recipe, bound, tolls, isDominated, order: [], used: visits.map(() => false) };
       extend(tree, { leave: start, cost: recipe.price }, recipe.quota, run);
     }
     return run.best;

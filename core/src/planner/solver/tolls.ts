@@ -11,15 +11,15 @@ import type { Problem } from './problem';
 
 export interface Tolls {
   /** Minutes for each visit; 0 for most. */
-  of: number[];
+  of: Int16Array;
   /** The visits that have one, highest first. */
   highestFirst: number[];
 }
 
 /** A day usually has a fan spot, a lunch and a cafe beside its sights. */
 const OTHER_STOPS = 3;
-/** A full toll would overcharge the cheap sights that lie far from the route. */
-const SHARE = 2 / 3;
+/** A full toll would overcharge the cheap sights that lie far from the route, so a third is let off, up to this. */
+const MOST_LET_OFF_MIN = 4;
 
 /** About what a sight adds to a route: its price, and half of the way to each of its two nearest sights. */
 function typicalCost({ visits, travel }: Problem, at: number, sights: number[]): number {
@@ -35,7 +35,7 @@ function typicalCost({ visits, travel }: Problem, at: number, sights: number[]):
 
 /** Tolls that bring the cheapest sights up towards the dearest one that a day would need. */
 export function tollsFor(problem: Problem): Tolls {
-  const of = problem.visits.map(() => 0);
+  const of = new Int16Array(problem.visits.length);
   const sights = [...problem.visits.keys()].filter((at) => problem.visits[at]!.slot === 'sight');
   if (sights.length < 3) return { of, highestFirst: [] };
   const cheapest = sights
@@ -43,7 +43,8 @@ export function tollsFor(problem: Problem): Tolls {
     .sort((a, b) => a.cost - b.cost)
     .slice(0, DAY_SIZE[problem.length].maxStops - OTHER_STOPS);
   const level = cheapest[cheapest.length - 1]!.cost;
-  for (const { at, cost } of cheapest) of[at] = Math.floor((level - cost) * SHARE);
+  for (const { at, cost } of cheapest)
+    of[at] = Math.floor(level - cost - Math.min((level - cost) / 3, MOST_LET_OFF_MIN));
   return { of, highestFirst: cheapest.map(({ at }) => at).filter((at) => of[at]! > 0) };
 }
 

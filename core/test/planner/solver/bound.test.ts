@@ -1,8 +1,9 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { solve } from '../../../src/planner/choose-stops';
-import { NEVER, createBound } from '../../../src/planner/solver/bound';
-import { ONE, sightsIn } from '../../../src/planner/solver/quota';
+import { PRICE_MIN } from '../../../src/planner/places/price';
+import { createBound } from '../../../src/planner/solver/bound';
+import { ONE, sightsIn, spotQuota } from '../../../src/planner/solver/quota';
 import { recipesFor } from '../../../src/planner/solver/recipe';
 import { refund, tollsFor } from '../../../src/planner/solver/tolls';
 import { allRoutes } from '../support/all-routes';
@@ -17,7 +18,9 @@ it('is never above the cost of a real route, once its tolls are refunded', () =>
       const bound = createBound(problem, recipe.deadline, tolls.of);
       for (const { order, cost } of allRoutes(problem, recipe).slice(0, 200)) {
         const left = recipe.quota - problem.visits[order[0]].takes;
-        const rest = bound(left)[order[0]].cost - refund(tolls, problem, [], sightsIn(left));
+        const rest =
+          bound(recipe.quota).find(({ at }) => at === order[0])!.after.cost -
+          refund(tolls, problem, [], sightsIn(left));
         expect(recipe.price + problem.visits[order[0]].price + rest).toBeLessThanOrEqual(cost);
       }
     }
@@ -29,16 +32,19 @@ const problem = problemIn({
   spots: [spot('a', 0)],
   places: [filler('restaurant', 'r', 750), filler('sight', 's', 300)],
 });
-const bound = createBound(
-  problem,
-  16 * 60,
-  problem.visits.map(() => 0),
-);
+const bound = createBound(problem, 16 * 60, new Int16Array(problem.visits.length));
+
+const afterSpot = (left: number) => bound(spotQuota(0) + left).find(({ at }) => at === 0)?.after;
 
 it('knows between which times the rest of a day can be begun', () => {
-  expect(bound(ONE.lunch)[0]).toMatchObject({ leaveFrom: 690 - 30 - 10, leaveBy: 840 - 10 });
+  expect(afterSpot(ONE.lunch)).toMatchObject({
+    cost: 10 + PRICE_MIN.notStarter,
+    leaveFrom: 690 - 30 - 10,
+    leaveBy: 840 - 10,
+  });
 });
 
 it('does not go back and forth between two sites', () => {
-  expect(bound(2 * ONE.sight + ONE.lunch)[0].cost).toBe(NEVER);
+  expect(afterSpot(ONE.sight + ONE.lunch)).toBeDefined();
+  expect(afterSpot(2 * ONE.sight + ONE.lunch)).toBeUndefined();
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { solve } from '../../../src/planner/choose-stops';
 import { isConceivable } from '../../../src/planner/solver/conceivable';

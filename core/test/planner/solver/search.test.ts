@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { goalsInOrder } from '../../../src/planner/solver/goals';
 import { recipesFor } from '../../../src/planner/solver/recipe';

@@ -1,7 +1,23 @@
 /** Answers questions about all possible days by trying them. It shares no code with the planner's search. */
 import type { Length } from '../../../src/model/course';
-import { SIZE, STAY, feeds, fillersAreNearSpots, isAtLeast, isSpot, legMinutes, meritsOf } from './rulebook';
-import { metres, namesakes, poursCoffee, setOff, type Merits, type Rulebook, type Site, type Walk } from './rulebook';
+import {
+  SIZE,
+  STAY,
+  feeds,
+  fillersAreNearSpots,
+  isAtLeast,
+  isSpot,
+  legMinutes,
+  meritsOf,
+  metres,
+  namesakes,
+  poursCoffee,
+  setOff,
+  type Merits,
+  type Rulebook,
+  type Site,
+  type Walk,
+} from './rulebook';
 
 /** The least travel of any order of a day's stops, from its first stop, that is as good a day. */
 export function shortestOrder(rules: Rulebook, day: Walk, length: Length): number {

@@ -2,8 +2,21 @@
 import { isLunarHoliday } from '../../../src/hours';
 import type { Day, Note } from '../../../src/model/course';
 import { findDay, isRepeat, range, shortestOrder } from './brute-force';
-import { Rulebook, SIZE, STAY, doorOf, feeds, fillersAreNearSpots, isAtLeast, isSpot } from './rulebook';
-import { isSpotInDisguise, legMinutes, meritsOf, metres, minutesOf } from './rulebook';
+import {
+  Rulebook,
+  SIZE,
+  STAY,
+  doorOf,
+  feeds,
+  fillersAreNearSpots,
+  isAtLeast,
+  isSpot,
+  isSpotInDisguise,
+  legMinutes,
+  meritsOf,
+  metres,
+  minutesOf,
+} from './rulebook';
 import type { Merits, Site, Walk } from './rulebook';
 
 export interface Verdict {

@@ -1,5 +1,5 @@
 /** Made-up places on a flat grid of metres, for tests that need to control every distance and door. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DEFAULT_START, buildPlaceIndex, toClock, toMinutes } from '../../../src';
 import type { Day, FanSpot, Length, Place, PlaceKind } from '../../../src';
 import { surveyArea } from '../../../src/planner/places/area';
@@ -102,9 +102,13 @@ const anyHours = fc.oneof(
   fc.tuple(tenMinutes(7, 15), tenMinutes(1, 8)).map(([from, span]) => `${toClock(from)}~${toClock(from + span)}`),
 );
 
-/** Half are in one village and half anywhere within 6 km, so that legs fall on both sides of the 1.2 km limit. */
+/** Pins within 1, 6 or 25 km, so that legs fall on both sides of the 1.2 km limit and some days run long. */
 const anyPin = fc
-  .tuple(fc.constantFrom(20, 120), fc.integer({ min: -100, max: 100 }), fc.integer({ min: -100, max: 100 }))
+  .tuple(
+    fc.constantFrom(20, 20, 20, 120, 120, 500),
+    fc.integer({ min: -100, max: 100 }),
+    fc.integer({ min: -100, max: 100 }),
+  )
   .map(([cells, east, north]) => at(50 * Math.round((east * cells) / 100), 50 * Math.round((north * cells) / 100)));
 
 const anyDoor = fc
