@@ -6,7 +6,7 @@ import { isConceivable } from './solver/conceivable';
 import { goalsInOrder, type Goal } from './solver/goals';
 import { buildProblem, spotVisits, type Problem, type Visit } from './solver/problem';
 import { recipesFor } from './solver/recipe';
-import { createSearch } from './solver/search';
+import { Search } from './solver/search';
 
 export interface Choice {
   /** In visiting order. */
@@ -34,7 +34,7 @@ const visitsOn = (problem: Problem, order: number[]): Visit[] => order.map((at) 
 /** The best goal that these visits can meet, by the cheapest route. Exact. */
 export function solve(visits: Visit[], outing: Outing): Attempt {
   const problem = buildProblem(visits, outing);
-  const search = createSearch(problem);
+  const search = new Search(problem);
   const missed: Goal[] = [];
   for (const goal of goalsInOrder(visits, outing.area.terminal, outing.length)) {
     const route = search.cheapest(recipesFor(goal, problem));
@@ -47,7 +47,7 @@ export function solve(visits: Visit[], outing: Outing): Attempt {
 /** The stops of some route among `visits` that meets the earliest of `goals` that any does. */
 function findBetter(visits: Visit[], goals: Goal[], outing: Outing): Visit[] {
   const problem = buildProblem(visits, outing);
-  const search = createSearch(problem);
+  const search = new Search(problem);
   for (const goal of goals) {
     const route = search.any(recipesFor(goal, problem), MAX_STEPS);
     if (route) return visitsOn(problem, route.order);

@@ -1,13 +1,13 @@
 /** A title's surroundings: its fan spots and every filler in reach, best first. None of it depends on the date. */
 import { spotsOf, terminalOf } from '../../catalogue';
-import { distanceM, travelMinutes } from '../../geo';
+import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, distanceM, travelMinutes } from '../../geo';
 import type { FanSpot, Title } from '../../model/catalogue';
 import type { Point } from '../../model/common';
 import type { StopPlace } from '../../model/course';
 import type { PlaceKind } from '../../model/place';
 import { FILLER_REACH_M } from '../rules';
 import type { Filler, PlaceIndex } from './place-index';
-import { isSpotItself } from './same-place';
+import { SAME_NAME_M, isSpotItself } from './same-place';
 import { spotStopPlace } from './stop-place';
 
 export interface Candidate extends Filler {
@@ -35,7 +35,7 @@ interface Scored extends Candidate {
 }
 
 /** Scores a filler by its price and the least travel that it adds: beside one spot, or on the way between two. */
-function score({ place, price }: Filler, metres: number[], spotLegs: number[][]): Scored {
+function score({ place, price }: Filler, metres: Float64Array, spotLegs: number[][]): Scored {
   let nearSpots = 0;
   let anchor = 0;
   let added = Infinity;
@@ -73,14 +73,40 @@ function rank(scored: Scored[]): Candidate[] {
   return best.sort((a, b) => a.score - b.score);
 }
 
+/** On a flat map, a distance of 5 km is out by less than this. */
+const FLAT_ERROR_M = 10;
+
+/**
+ * Measures from a spot on a flat map, which is several times quicker than the travel rule's formula and good enough
+ * to rank by. Wherever a rule's limit could hang on the difference, it gives the exact distance.
+ */
+function rulerFrom(spot: Point): (point: Point) => number {
+  const northM = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+  const eastM = northM * Math.cos(spot.lat * RADIANS_PER_DEGREE);
+  const { lat, lng } = spot;
+  return (point) => {
+    const north = (point.lat - lat) * northM;
+    const east = (point.lng - lng) * eastM;
+    const flat = Math.sqrt(north * north + east * east);
+    const isAtLimit = flat < SAME_NAME_M + FLAT_ERROR_M || Math.abs(flat - FILLER_REACH_M) < FLAT_ERROR_M;
+    return isAtLimit ? distanceM(spot, point) : flat;
+  };
+}
+
 export function surveyArea(spots: FanSpot[], terminal: Point, index: PlaceIndex): Area {
   const spotLegs = spots.map((a) => spots.map((b) => travelMinutes(distanceM(a, b))));
   const scored: Record<PlaceKind, Scored[]> = { sight: [], restaurant: [], cafe: [] };
+  const rulers = spots.map(rulerFrom);
+  const metres = new Float64Array(spots.length);
   for (const filler of index.around(spots, FILLER_REACH_M)) {
-    const metres = spots.map((spot) => distanceM(spot, filler.place));
+    const { place } = filler;
+    let isSpot = false;
+    for (let at = 0; at < spots.length; at++) {
+      metres[at] = rulers[at]!(place);
+      isSpot ||= isSpotItself(place, spots[at]!, metres[at]!);
+    }
     const candidate = score(filler, metres, spotLegs);
-    if (candidate.nearSpots === 0 || spots.some((spot, at) => isSpotItself(filler.place, spot, metres[at]!))) continue;
-    scored[filler.place.kind].push(candidate);
+    if (candidate.nearSpots !== 0 && !isSpot) scored[place.kind].push(candidate);
   }
   return {
     spots: spots.map((spot) => spotStopPlace(spot, index.spotPhotos(spot))),

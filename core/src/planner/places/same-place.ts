@@ -6,7 +6,7 @@ import type { Place } from '../../model/place';
 import { bareName } from './visitor-filter';
 
 const SAME_SITE_M = 100;
-const SAME_NAME_M = 1100;
+export const SAME_NAME_M = 1100;
 /** Two fillers may be neighbours, as a palace gate and a museum are, but not share a pin. */
 const SAME_PIN_M = 30;
 
@@ -20,10 +20,11 @@ const squeeze = (name: string): string =>
 /** Room for the names around every title. */
 const CACHED_NAMES = 16_384;
 
-const spellingsOf = memoise(CACHED_NAMES, (name: string) => ({
-  whole: `${squeeze(name)} ${squeeze(bareName(name))}`,
-  bare: squeeze(bareName(name) || name),
-}));
+const spellingsOf = memoise(CACHED_NAMES, (name: string) => {
+  const whole = squeeze(name);
+  const bare = squeeze(bareName(name)) || whole;
+  return { whole: bare === whole ? whole : `${whole} ${bare}`, bare };
+});
 
 /** Whether one name contains the other, with or without its bracketed notes. */
 function namesOverlap(a: string, b: string): boolean {

@@ -94,28 +94,37 @@ interface Row {
   rests: (Rest | undefined)[];
 }
 
+interface Table {
+  problem: Problem;
+  tolls: Int16Array;
+  /** The rest when nothing is left. */
+  done: Rest;
+  rows: Map<Quota, Row>;
+}
+
+function restOf(table: Table, from: number, left: Quota): Rest {
+  if (left === 0) return table.done;
+  const { options, rests } = rowOf(table, left);
+  return (rests[from] ??= restAfter(table.problem, from, options));
+}
+
+function rowOf(table: Table, left: Quota): Row {
+  const { problem, tolls, rows } = table;
+  const known = rows.get(left);
+  if (known) return known;
+  const row: Row = { options: [], rests: new Array<Rest>(problem.visits.length) };
+  for (let at = 0; at < problem.visits.length; at++) {
+    const { takes } = problem.visits[at]!;
+    const option = covers(left, takes) && optionOf(problem, at, tolls[at]!, restOf(table, at, left - takes));
+    if (option) row.options.push(option);
+  }
+  rows.set(left, row);
+  return row;
+}
+
 /** `tolls` are added to the visits' prices; tolls.ts says why. */
 export function createBound(problem: Problem, deadline: number, tolls: Int16Array): Bound {
-  const { visits } = problem;
-  const done: Rest = { cost: 0, next: -1, otherCost: 0, leaveFrom: 0, leaveBy: deadline };
-  const rows = new Map<Quota, Row>();
-
-  function restOf(from: number, left: Quota): Rest {
-    if (left === 0) return done;
-    const { options, rests } = rows.get(left) ?? addRow(left);
-    return (rests[from] ??= restAfter(problem, from, options));
-  }
-
-  function addRow(left: Quota): Row {
-    const row: Row = { options: [], rests: new Array<Rest>(visits.length) };
-    for (let at = 0; at < visits.length; at++) {
-      const { takes } = visits[at]!;
-      const option = covers(left, takes) && optionOf(problem, at, tolls[at]!, restOf(at, left - takes));
-      if (option) row.options.push(option);
-    }
-    rows.set(left, row);
-    return row;
-  }
-
-  return (left) => (rows.get(left) ?? addRow(left)).options;
+  const done = { cost: 0, next: -1, otherCost: 0, leaveFrom: 0, leaveBy: deadline };
+  const table: Table = { problem, tolls, done, rows: new Map() };
+  return (left) => rowOf(table, left).options;
 }

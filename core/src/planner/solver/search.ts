@@ -4,17 +4,10 @@ import { NEVER, createBound, type Bound } from './bound';
 import { createDominance, type Dominance, type Standing } from './dominance';
 import { firstRoute } from './first-order';
 import type { Problem } from './problem';
-import { covers, sightsIn, type Quota } from './quota';
+import { sightsIn, type Quota } from './quota';
 import { isAllowed, type Recipe } from './recipe';
 import { WAIT_WEIGHT, type Route } from './route';
 import { refund, tollsFor, type Tolls } from './tolls';
-
-export interface Search {
-  /** The cheapest route that follows one of the recipes; null only if there is none. */
-  cheapest(recipes: Recipe[]): Route | null;
-  /** Some route that follows one of the recipes, if one turns up within `maxSteps`. For long lists of visits. */
-  any(recipes: Recipe[], maxSteps: number): Route | null;
-}
 
 /** What one run of the search has found, and when it stops. */
 interface Run {
@@ -89,12 +82,29 @@ function extend(tree: Tree, last: Standing, left: Quota, run: Run): void {
 }
 
 /** The bound's tables are kept from one run to the next, so ask one search about all of a problem's goals. */
-export function createSearch(problem: Problem): Search {
-  const { visits, start } = problem;
-  const tolls = tollsFor(problem);
-  const bounds = new Map<number, Bound>();
+export class Search {
+  private readonly problem: Problem;
+  private readonly tolls: Tolls;
+  /** By deadline. */
+  private readonly bounds = new Map<number, Bound>();
 
-  function solve(recipes: Recipe[], run: Run): Route | null {
+  constructor(problem: Problem) {
+    this.problem = problem;
+    this.tolls = tollsFor(problem);
+  }
+
+  /** The cheapest route that follows one of the recipes; null only if there is none. */
+  cheapest(recipes: Recipe[]): Route | null {
+    return this.solve(recipes, { best: null, stepsLeft: Infinity, stopAtFirst: false });
+  }
+
+  /** Some route that follows one of the recipes, if one turns up within `maxSteps`. For long lists of visits. */
+  any(recipes: Recipe[], maxSteps: number): Route | null {
+    return this.solve(recipes, { best: null, stepsLeft: maxSteps, stopAtFirst: true });
+  }
+
+  private solve(recipes: Recipe[], run: Run): Route | null {
+    const { problem, tolls, bounds } = this;
     for (const recipe of recipes) {
       if (recipe.price >= toBeat(run)) continue;
       const first = firstRoute(problem, recipe);
@@ -104,14 +114,9 @@ export function createSearch(problem: Problem): Search {
       const bound = bounds.get(recipe.deadline) ?? createBound(problem, recipe.deadline, tolls.of);
       bounds.set(recipe.deadline, bound);
       const isDominated = createDominance(problem);
-      const tree = { problem, recipe, bound, tolls, isDominated, order: [], used: visits.map(() => false) };
-      extend(tree, { leave: start, cost: recipe.price }, recipe.quota, run);
+      const tree = { problem, recipe, bound, tolls, isDominated, order: [], used: problem.visits.map(() => false) };
+      extend(tree, { leave: problem.start, cost: recipe.price }, recipe.quota, run);
     }
     return run.best;
   }
-
-  return {
-    cheapest: (recipes) => solve(recipes, { best: null, stepsLeft: Infinity, stopAtFirst: false }),
-    any: (recipes, maxSteps) => solve(recipes, { best: null, stepsLeft: maxSteps, stopAtFirst: true }),
-  };
 }

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildPlaceIndex, catalogue, titleById } from '../../../src';
+import { buildPlaceIndex, catalogue, distanceM, titleById } from '../../../src';
 import { areaOf } from '../../../src/planner/places/area';
 import { areaIn, at, filler, row, spot, type World } from '../support/world';
 
@@ -35,4 +35,14 @@ it('gives a fan spot the photos of its stored record, but not the hours or the p
   const stop = areaOf(titleById(known.titleId)!, index).spots.find(({ refId }) => refId === known.id)!;
   expect(stop).toMatchObject({ lat: known.lat, hours: known.hours });
   expect(stop.photos.at(-1)?.url).toBe(`https://example.org/${known.contentId}.jpg`);
+});
+
+it('draws the 5 km line by the exact distance in every direction', () => {
+  const home = spot('a', 0);
+  const places = Array.from({ length: 720 }, (_, n) => {
+    const reach = 4997 + (n % 7);
+    return filler('cafe', `${n}`, 0, at(reach * Math.cos(n), reach * Math.sin(n)));
+  });
+  const found = areaIn({ spots: [home], places }).candidates.cafe.map(({ place }) => place);
+  expect(new Set(found)).toEqual(new Set(places.filter((place) => distanceM(home, place) <= 5000)));
 });

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { goalsInOrder } from '../../../src/planner/solver/goals';
 import { recipesFor } from '../../../src/planner/solver/recipe';
 import { followRoute } from '../../../src/planner/solver/route';
-import { createSearch } from '../../../src/planner/solver/search';
+import { Search } from '../../../src/planner/solver/search';
 import { allRoutes } from '../support/all-routes';
 import { IDEAL } from '../support/goal';
 import { TERMINAL, anyWorld, filler, open, problemIn, spot } from '../support/world';
@@ -11,7 +11,7 @@ import { TERMINAL, anyWorld, filler, open, problemIn, spot } from '../support/wo
 it('finds what trying every route finds, for each goal up to the first that can be met', () => {
   const property = fc.property(anyWorld(6, 12), (world) => {
     const problem = problemIn(world);
-    const search = createSearch(problem);
+    const search = new Search(problem);
     for (const goal of goalsInOrder(problem.visits, TERMINAL, world.length)) {
       const recipes = recipesFor(goal, problem);
       const costs = recipes.flatMap((recipe) => allRoutes(problem, recipe)).map(({ cost }) => cost);
@@ -33,6 +33,6 @@ it('takes the farther place where the nearer one would leave too long a wait for
     filler('restaurant', 'lunch', 150, open('11:30~14:00')),
   ];
   const problem = problemIn({ spots: [spot('a', 0)], places, startTime: '09:30' });
-  const route = createSearch(problem).cheapest(recipesFor({ ...IDEAL, stops: 3 }, problem));
+  const route = new Search(problem).cheapest(recipesFor({ ...IDEAL, stops: 3 }, problem));
   expect(route?.order.map((at) => problem.visits[at].site)).toEqual(['a', 'far', 'lunch']);
 });
