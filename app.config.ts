@@ -29,7 +29,13 @@ const config: ExpoConfig = {
     package: 'app.kpopfantravel',
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FB7299' },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // The template and libraries add these. The system's picker hands over photos without any right to read storage.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
