@@ -39,7 +39,7 @@ export function TabPage({ title, children }: PropsWithChildren<{ title: string }
     <View flex={1} bg="$background" pt={top}>
       <Column flex={1}>
         <XStack pl={PAGE_GUTTER} pr={PAGE_GUTTER - 4} pt={12} pb={8} items="center" gap={8}>
-          <Txt kind="page" role="heading" flex={1}>
+          <Txt kind="page" role="heading" aria-level={1} flex={1}>
             {title}
           </Txt>
           <RoundButton icon={Settings} label={t('settings.title')} onPress={() => router.push('/settings')} />
@@ -59,7 +59,7 @@ export function StackPage({ title, action, footer, children }: StackPageProps): 
     <View flex={1} bg="$background" pt={top}>
       <Column flexDirection="row" items="center" px={PAGE_GUTTER - 4} py={6} gap={8}>
         <BackButton />
-        <Txt kind="heading" role="heading" flex={1} text="center" numberOfLines={2}>
+        <Txt kind="heading" role="heading" aria-level={1} flex={1} text="center" numberOfLines={2}>
           {title}
         </Txt>
         <View minW={TOUCH_SIZE}>{action}</View>
