@@ -1,0 +1,15 @@
+import { cards } from '@/lib/cards';
+import { submissions } from '@/lib/photo-queue';
+import { storage } from '@/lib/records';
+import { stamps } from '@/lib/stamps';
+
+test.each([
+  ['stamp', 'stamp', stamps],
+  ['card-photocard', 'card', cards],
+  ['card-fourcut', 'card', cards],
+  ['submission', 'submission', submissions],
+])('the version 1 sample %s opens whole', (file, kind, records) => {
+  const sample = require(`./samples/v1/${file}.json`);
+  storage.set(`${kind}/${sample.data.id}`, JSON.stringify(sample));
+  expect(records.get(sample.data.id)).toEqual(sample.data);
+});

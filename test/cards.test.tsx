@@ -1,0 +1,56 @@
+import { emptyCache, library, ownFile, watchNetwork, willPick } from './cards-support';
+import { requestPermissionsAsync } from 'expo-media-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { cards } from '@/lib/cards';
+import { clearSavedData } from '@/lib/clear-saved-data';
+import { captionLength } from '@/lib/four-cut';
+import { openApp, press, settle } from './support';
+
+async function fill(slot, count) {
+  willPick(count);
+  await press(`Add photo ${slot}`);
+}
+
+async function save() {
+  await press('Save to photos');
+  screen.getAllByTestId('card-photo', { includeHiddenElements: true }).forEach((photo) => fireEvent(photo, 'load'));
+  await settle(500);
+  await settle();
+}
+
+test('acceptance 11: Save needs four photos, and adds the card to the library with no request', async () => {
+  await openApp('/four-cut');
+  const network = watchNetwork();
+  await fill(1, 3);
+  expect(screen.getByRole('button', { name: 'Save to photos' })).toBeDisabled();
+  await fill(4, 1);
+  await save();
+
+  expect(library).toEqual(['rendered card']);
+  network.forEach((call) => expect(call).not.toHaveBeenCalled());
+  emptyCache();
+  const file = ownFile(cards.all()[0].localUris[0]);
+  expect(await file.text()).toBe('rendered card');
+
+  screen.unmount();
+  await clearSavedData();
+  expect([cards.all(), file.exists]).toEqual([[], false]);
+});
+
+test('without permission for the library, the card is still kept and Settings is offered', async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: false });
+  await openApp('/four-cut');
+  await fill(1, 4);
+  await save();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeTruthy();
+  expect([library.length, cards.all().length]).toEqual([0, 1]);
+});
+
+test.each([
+  ['한국'.normalize('NFD'), 2],
+  ['ที่นี่', 2],
+  ['👩‍👩‍👧🇰🇷👍🏽', 3],
+  ['  a \n b ', 3],
+])('%j counts as %i characters', (caption, length) => {
+  expect(captionLength(caption)).toBe(length);
+});
