@@ -10,7 +10,9 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { saveToLibrary, shareImage } from '@/lib/photo-library';
 
-type Action = 'save' | 'share';
+const ACTIONS = ['share', 'save'] as const;
+
+type Action = (typeof ACTIONS)[number];
 type Outcome = 'saved' | 'shared' | 'notMade' | 'denied' | 'notSaved' | 'notShared';
 
 type Props = {
@@ -46,6 +48,7 @@ export function CardActions({ disabled, getImage }: Props): ReactElement {
 
   const button = (action: Action): ReactElement => (
     <Button
+      key={action}
       grow
       tone={action === 'save' ? 'filled' : 'quiet'}
       icon={action === 'save' ? Download : Share}
@@ -64,8 +67,7 @@ export function CardActions({ disabled, getImage }: Props): ReactElement {
         </Notice>
       )}
       <XStack gap={8} flexWrap="wrap">
-        {button('share')}
-        {button('save')}
+        {ACTIONS.map(button)}
       </XStack>
     </>
   );
