@@ -23,10 +23,10 @@ test.use({
 const ADD_PHOTO = '/add-photo?spotId=jumunjin-breakwater';
 const status = (page) => page.getByTestId('submission');
 
-function withPhotos(backend, use) {
+function withPhotos(backend, work) {
   const db = openDatabase(backend.dataDir);
   try {
-    return use(createPhotoStore(db));
+    return work(createPhotoStore(db));
   } finally {
     db.close();
   }
