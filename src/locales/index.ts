@@ -6,8 +6,7 @@ import { initReactI18next } from 'react-i18next';
 import { deviceLanguage } from '@/lib/device-language';
 import { useSettings } from '@/store/use-settings';
 import de from './de.json';
-import enCards from './en.cards.json';
-import enRest from './en.json';
+import en from './en.json';
 import es from './es.json';
 import fr from './fr.json';
 import id from './id.json';
@@ -18,8 +17,6 @@ import th from './th.json';
 import vi from './vi.json';
 import zhHans from './zh-Hans.json';
 import zhHant from './zh-Hant.json';
-
-const en = { ...enRest, ...enCards };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -68,7 +68,7 @@ export function MapScreen({ course, photoFiles }: { course: Course; photoFiles: 
         accessibilityOptions={{ paneTitle: t('course.yourStops') }}
         style={{ height: '100%' }}
         header={
-          <Txt kind="heading" role="heading" px={PAGE_GUTTER} pt={22} pb={6} numberOfLines={1}>
+          <Txt kind="heading" role="heading" aria-level={1} px={PAGE_GUTTER} pt={22} pb={6} numberOfLines={1}>
             {`${format.text(course.titleNames)} · ${format.date(course.date)}`}
           </Txt>
         }

@@ -24,7 +24,7 @@ export function WelcomeScreen(): ReactElement {
               style={{ width: 64, height: 64, borderRadius: 16 }}
             />
             <YStack flex={1} gap={2}>
-              <Txt kind="page" role="heading">
+              <Txt kind="page" role="heading" aria-level={1}>
                 {t('welcome.title')}
               </Txt>
               <Txt kind="small">{t('welcome.hint')}</Txt>
