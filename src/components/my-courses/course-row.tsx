@@ -40,7 +40,9 @@ export function CourseRow({ saved, onDelete }: Props): ReactElement {
         </View>
       )}
       onSwipeableOpenStartDrag={() => (dragged.current = true)}
+      onSwipeableClose={() => (dragged.current = false)}
       onSwipeableOpen={() => {
+        dragged.current = false;
         // The list reuses this row for another course.
         swipeable.current?.reset();
         onDelete(saved);
@@ -50,7 +52,6 @@ export function CourseRow({ saved, onDelete }: Props): ReactElement {
         <Tap
           testID="saved-course"
           // In a browser, letting go of a drag also counts as a tap.
-          onPressIn={() => (dragged.current = false)}
           onPress={() => !dragged.current && router.push(`/course/${saved.id}`)}
           style={{ flex: 1, flexDirection: 'row' }}
         >
