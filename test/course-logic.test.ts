@@ -1,5 +1,5 @@
 import { changeStay, titleById } from '@kfan/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 import { lateArrival, missedLastBus } from '@/lib/bus-advice';
 import { dayChoices } from '@/lib/day-choices';
