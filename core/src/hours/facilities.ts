@@ -1,3 +1,4 @@
+import { isOvernightStay } from './ranges';
 import type { Block, Schedule } from './schedule';
 import { LODGING, STAY } from './statements';
 import type { Token } from './token';
@@ -16,19 +17,27 @@ export const partsNamed = (tokens: Token[]): string[] =>
     token.kind === 'word' && (SIDELINE.test(token.text) || PREMISES.test(token.text)) ? token.text : [],
   );
 
+const isLodging = (facility: string): boolean => facility === STAY || facility.includes(LODGING);
+
 /** The place itself comes first, then its named parts, then its sidelines, and last a night's stay. */
 function rankOf({ facility }: Block): number {
-  if (facility === STAY) return 3;
+  if (isLodging(facility)) return 3;
   return SIDELINE.test(facility) ? 2 : Number(facility !== '');
 }
 
-/** The main facility is the first of the highest rank. The hours of a place's lodging say nothing of the place. */
-export function byFacility(all: Block[]): Pick<Schedule, 'main' | 'others'> {
-  const blocks = all.filter(({ facility }) => !facility.includes(LODGING));
+/** The main facility is the first of the highest rank. */
+export function byFacility(blocks: Block[]): Pick<Schedule, 'main' | 'others'> {
   const top = Math.min(...blocks.map(rankOf));
-  const name = blocks.find((block) => rankOf(block) === top)?.facility;
+  const name = blocks.find((block) => rankOf(block) === top)?.facility ?? '';
   return {
     main: blocks.filter((block) => block.facility === name),
-    others: blocks.filter((block) => block.facility !== name && block.facility !== STAY),
+    others: blocks.filter((block) => block.facility !== name && !isLodging(block.facility)),
   };
+}
+
+export function nightStayOf(main: Block[], namesStay: boolean): Schedule['nightStay'] {
+  const name = main[0]?.facility;
+  if (name === undefined) return null;
+  if (name === STAY ? namesStay : isLodging(name)) return 'named';
+  return main.every(({ ranges }) => ranges.every(isOvernightStay)) ? 'bare' : null;
 }

@@ -1,19 +1,9 @@
 import { type DaySet, perhaps } from './day-set';
-import { byFacility } from './facilities';
+import { byFacility, nightStayOf } from './facilities';
 import { attachLimits, type Layout, type WrittenLimit } from './limit-reach';
 import { ALL_DAY, couldBeBreak, isOvernightStay, minutesOf, overlaps } from './ranges';
 import type { Limit, Schedule } from './schedule';
-import {
-  daysOf,
-  facilityOf,
-  hasDays,
-  type Heading,
-  isNamed,
-  LODGING,
-  scopeOf,
-  STAY,
-  type Statement,
-} from './statements';
+import { daysOf, facilityOf, hasDays, type Heading, isNamed, scopeOf, STAY, type Statement } from './statements';
 import type { Range } from './token';
 
 /** A heading in force. A section outlasts its first times; any other heading ends at the next heading. */
@@ -27,8 +17,15 @@ interface Reading extends Layout {
   previous: WrittenLimit | null;
   /** The text gives its hours as entry times, so these open blocks and are no limits. */
   opensByEntry: boolean;
+  namesStay: boolean;
   closed: DaySet[];
   garbled: boolean;
+}
+
+/** The headings that stand above the first on one of these axes. */
+function above(headings: OpenHeading[], ...axes: Heading['axis'][]): OpenHeading[] {
+  const first = headings.findIndex(({ axis }) => axes.includes(axis));
+  return first < 0 ? headings : headings.slice(0, first);
 }
 
 /** A new heading replaces the one on its axis, with all below that. */
@@ -36,9 +33,8 @@ function nest(open: OpenHeading[], { headings, sections, inBrackets }: Statement
   if (headings.length === 0) return open;
   const last = open.at(-1);
   const kept = last && !last.isSection && last.axis !== 'facility' && !inBrackets ? open.slice(0, -1) : open;
-  const replaced = kept.findIndex((other) => headings.some((heading) => heading.axis === other.axis));
   return [
-    ...(replaced < 0 ? kept : kept.slice(0, replaced)),
+    ...above(kept, ...headings.map(({ axis }) => axis)),
     ...headings.map((heading, i) => ({ ...heading, isSection: i < sections || i < headings.length - 1 })),
   ];
 }
@@ -47,12 +43,14 @@ function addOpening(reading: Reading, statement: Statement, range: Range): void 
   const last = reading.blocks.at(-1);
   const isNightShift = facilityOf(statement.headings) === '야간' && !hasDays(statement) && last !== undefined;
   const headings = isNightShift ? reading.headings : nest(reading.headings, statement);
-  const isStay = isOvernightStay(range);
-  if (isStay && statement.inBrackets) return;
-  // Daytime hours after a night's stay are not the lodging's.
-  if (!statement.inBrackets) reading.headings = isStay ? headings.filter(({ axis }) => axis !== 'facility') : headings;
   const name = facilityOf(headings);
-  const facility = isStay ? (name ? LODGING : STAY) : name;
+  // With days and no name, it is one long night among a kitchen's shorter ones.
+  const isStay = isOvernightStay(range) && (name !== '' || !hasDays(statement) || last?.facility === STAY);
+  if (isStay && statement.inBrackets && last) return;
+  reading.namesStay ||= isStay && name !== '';
+  // Daytime hours after a night's stay are not the lodging's.
+  if (!statement.inBrackets) reading.headings = isStay ? above(headings, 'facility') : headings;
+  const facility = isStay ? STAY : name;
   if (last?.facility === facility && !hasDays(statement) && !last.ranges.some((other) => overlaps(other, range))) {
     last.ranges.push(range);
     return;
@@ -149,10 +147,12 @@ export function parseHours(statements: Statement[]): Schedule {
     limits: [],
     previous: null,
     opensByEntry: false,
+    namesStay: false,
     closed: [],
     garbled: false,
   };
   for (const statement of statements) read(reading, statement);
   attachLimits(reading);
-  return { ...byFacility(reading.garbled ? [] : reading.blocks), closed: reading.closed };
+  const { main, others } = byFacility(reading.garbled ? [] : reading.blocks);
+  return { main, others, nightStay: nightStayOf(main, reading.namesStay), closed: reading.closed };
 }

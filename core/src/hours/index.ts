@@ -9,6 +9,7 @@ import { parseRestDays, type RestDays } from './rest-grammar';
 import { separateRestDays } from './rest-in-hours';
 import type { Block, Schedule, Span } from './schedule';
 import { splitStatements } from './statements';
+import { joinStays } from './stays';
 import { has, isA, setsOf, type Token } from './token';
 import { tokenise } from './tokenise';
 import { inReadingOrder } from './word-order';
@@ -44,7 +45,7 @@ function impliesRestDays(blocks: Block[], tokens: Token[]): boolean {
 const readHours = memoise(CACHED_TEXTS, (text: string): Schedule & Pick<RestDays, 'stated'> => {
   const tokens = separateRestDays(tokensOf(text));
   const rest = parseRestDays(tokens.rest);
-  const schedule = parseHours(splitStatements(inReadingOrder(tokens.hours)));
+  const schedule = parseHours(splitStatements(inReadingOrder(joinStays(tokens.hours))));
   return {
     ...schedule,
     closed: [...rest.closed, ...schedule.closed],
@@ -78,6 +79,11 @@ export function hoursOn(texts: Texts, date: string): Span[] | null {
 /** Whether the text surely states its rest days, or that there are none. */
 export function restDaysKnown(texts: Texts): boolean {
   return readRestDays(texts.restDays ?? '').stated || readHours(texts.hours ?? '').stated;
+}
+
+/** Whether the only hours given are a night's stay: `named` if the text says so, and `bare` for a mere `15:00~11:00`. */
+export function nightStayIn(texts: Texts): Schedule['nightStay'] {
+  return readHours(texts.hours ?? '').nightStay;
 }
 
 /** Whether a date is in the Seollal or Chuseok holidays, when published hours often do not hold. */

@@ -24,5 +24,5 @@ export function couldBeBreak(range: Range, block: Block | undefined, longest: nu
 /** `14:00~11:00` is a night's stay, whatever it is called. */
 export function isOvernightStay(range: Range): boolean {
   const [from, to] = minutesOf(range);
-  return from >= 12 * 60 && to >= MINUTES_PER_DAY + 10 * 60;
+  return from >= 10 * 60 && to >= MINUTES_PER_DAY + 10 * 60;
 }

@@ -30,6 +30,8 @@ export interface Schedule {
   main: Block[];
   /** The hours of its other parts, lodging aside. */
   others: Block[];
+  /** Whether the main hours are a night's stay, by name or only by their look. */
+  nightStay: 'named' | 'bare' | null;
   /** Days that the hours themselves shut, or put in doubt. */
   closed: DaySet[];
 }

@@ -18,8 +18,9 @@ export interface Statement {
   inNote: boolean;
 }
 
+/** Stands in a facility's name for any word that means lodging. */
 export const LODGING = 'lodging';
-/** Stands for a night's stay that has no name, and so may be all that the place offers. */
+/** The facility of every night's stay, whatever it is called. */
 export const STAY = 'stay';
 
 export function scopeOf(headings: Heading[]): Scope {

@@ -18,6 +18,8 @@ export type Keyword =
   | 'entry'
   | 'until'
   | 'lodging'
+  | 'checkIn'
+  | 'checkOut'
   | 'closed'
   | 'suspended'
   | 'neverClosed'

@@ -1,5 +1,5 @@
 /** The open-doors rule: which hours apply to a stop on a date, and when a visit can begin. */
-import { hoursOn, isLunarHoliday, restDaysKnown } from '../hours';
+import { hoursOn, isLunarHoliday, nightStayIn, restDaysKnown } from '../hours';
 import type { StopKind, StopPlace } from '../model/course';
 import { MINUTES_PER_DAY, weekdayOf } from '../time';
 import { MAX_WAIT_MIN, type Window } from './rules';
@@ -19,9 +19,19 @@ const ASSUMED_HOURS: Record<StopKind, string> = {
 /** When a park or a beach that never shuts is worth a stop. */
 const DAYLIGHT: Span = { from: 7 * 60, to: 19 * 60 };
 
+const EATERIES: (string | undefined)[] = ['restaurant', 'cafe'];
+
+/** The hours that hold for a day visitor. A guest's do not, but a kitchen that runs from evening to morning means it. */
+function visitorHours(place: Door, date: string): Span[] | null {
+  const spans = hoursOn(place, date);
+  const stay = nightStayIn(place);
+  if (!stay || spans?.length === 0) return spans;
+  return stay === 'bare' && (EATERIES.includes(place.kind) || EATERIES.includes(place.venue)) ? spans : null;
+}
+
 /** A stop's hours on a date, assumed where they are unknown. An always-open place has one span, 0 to 1440. */
 export function openSpans(place: Door, date: string): { spans: Span[]; confirmed: boolean } {
-  const known = hoursOn(place, date);
+  const known = visitorHours(place, date);
   if (place.venue === 'museum' && known?.length !== 0 && weekdayOf(date) === MONDAY && !restDaysKnown(place)) {
     return { spans: [], confirmed: false };
   }

@@ -28,6 +28,30 @@ describe('openSpans', () => {
     expect(openSpans({ ...museum, restDays: '연중무휴' }, MONDAY).spans).toHaveLength(1);
   });
 
+  it.each(['입실 14:00 - 퇴실 11:00', '[숙박] 15:00~익일 11:00', '15:00~익일 11:00', '입실 12:00 / 퇴실 12:00'])(
+    "takes a guest's hours for unknown: %s",
+    (hours) => {
+      for (const kind of ['sight', 'fanspot'] as const) {
+        const door = { kind, hours, restDays: '매주 월요일' };
+        expect(openSpans(door, TUESDAY)).toEqual({ spans: [{ from: 540, to: 1080 }], confirmed: false });
+        expect(openSpans(door, MONDAY).spans).toEqual([]);
+      }
+    },
+  );
+
+  it('keeps the day hours of a place that also has beds', () => {
+    expect(openSpans({ kind: 'sight', ...open('[숙박] 15:00~익일 11:00 [일일개장] 10:00~17:00') }, TUESDAY)).toEqual({
+      spans: [{ from: 600, to: 1020 }],
+      confirmed: true,
+    });
+  });
+
+  it('believes a restaurant that is open from evening to morning, unless those are the hours of its rooms', () => {
+    const on = (hours) => openSpans({ kind: 'restaurant', ...open(hours) }, TUESDAY);
+    expect(on('17:00~익일 10:00')).toEqual({ spans: [{ from: 1020, to: 2040 }], confirmed: true });
+    expect(on('체크인 17:00 / 체크아웃 10:00')).toEqual({ spans: [{ from: 660, to: 1260 }], confirmed: false });
+  });
+
   it('confirms no hours at Seollal', () => {
     expect(openSpans({ kind: 'sight', ...open('09:00~18:00') }, SEOLLAL).confirmed).toBe(false);
   });

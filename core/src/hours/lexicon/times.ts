@@ -8,7 +8,7 @@ const DIGITAL = String.raw`\d{1,2} ?[:;] ?[0-5]\d(?::00)?(?: ?[시분](?:(?![가
 const SPOKEN = String.raw`\d{1,2} ?시(?!간)(?: ?\d{1,2} ?분(?! ?전)| ?반)?`;
 const CLOCK = String.raw`(?:(?:${DAY_PART} ?)?(?<!\d)(?:${DIGITAL}|${SPOKEN}|\d{1,2}(?= ?${MERIDIEM}))(?: ?${MERIDIEM}(?! ?\d))?|자정|정오|midnight|noon)`;
 const SUN = String.raw`(?:(?:일출|일몰|해질 ?(?:때|녘|무렵)|sunrise|sunset)(?: ?(?:시간|시|직?[전후]|이[전후])(?![가-힣])| ?시(?![간설작]))?)`;
-const NEXT_DAY = String.raw`(?:\(?(?:익일|다음 ?날|명일|(?:the )?(?:next|following) day)\)?)`;
+const NEXT_DAY = String.raw`(?:\(?(?:익일|다음 ?[날일]|명일|(?:the )?(?:next|following) day)\)?)`;
 /** `1800`, `18.00` and `18` are times only beside a sure one. */
 const BARE = String.raw`(?<![\d:.])\d{1,2}(?:\.?[0-5]0)?(?![\d:.]| ?(?:[월일회부분인명층번]|min))`;
 const HOUR = String.raw`(?<![\d:.-])(?:09|1\d|2[0-4])(?![\d:.-]| ?[월일회부분인명층번세])`;

@@ -19,10 +19,9 @@ const WORDS: [Keyword | Mark, string][] = [
     'entry',
     String.raw`마지막 ?(?:주[문무]|입장|차(?![가-힣]))|최종 ?출입|이후 ?입장 ?(?:불가|금지|제한)|출입 ?신청|라스트 ?오더|\bl\.?o\b\.?|(?<!일일 ?)입장(?![료권])|입산|매표|발권|주문|입관|입차|탑승|접수|last (?:orders?|entry|admission|call)|admissions?|entry|ticket(?:ing|s)?`,
   ],
-  [
-    'lodging',
-    '숙박|숙소|객실|[입퇴]실|체크 ?(?:인|아웃)|야영|캠핑|펜션|숲속의 ?집|휴양관|카라반|글램핑|check[ -]?(?:in|out)|accommodations?|camping|lodging',
-  ],
+  ['checkIn', '입[실촌]|체크 ?인|check[ -]?in'],
+  ['checkOut', '퇴[실촌]|체크 ?아웃|check[ -]?out'],
+  ['lodging', '숙박|숙소|객실|야영|캠핑|펜션|숲속의 ?집|휴양관|카라반|글램핑|accommodations?|camping|lodging'],
   ['sometimes', '격주|비정기적?|부정기적?|불규칙적?|유동적|가능성|수 ?있|every other|irregular'],
   ['partOfDay', '오전|오후'],
   [

@@ -2,7 +2,7 @@
  * The course rules written a second time, slowly and plainly, to judge the planner by. It imports nothing from the
  * planner; only the reading of opening-hours text is shared.
  */
-import { hoursOn, isLunarHoliday, restDaysKnown } from '../../../src/hours';
+import { hoursOn, isLunarHoliday, nightStayIn, restDaysKnown } from '../../../src/hours';
 import type { Point } from '../../../src/model/common';
 import type { Length, StopKind } from '../../../src/model/course';
 
@@ -51,7 +51,9 @@ export function isSpotInDisguise(filler: Site, spot: Site): boolean {
 }
 
 export function doorOf(site: Site, date: string) {
-  const stated = hoursOn(site, date);
+  const read = hoursOn(site, date);
+  const forGuests = feeds(site) || poursCoffee(site) ? nightStayIn(site) === 'named' : nightStayIn(site) !== null;
+  const stated = forGuests && read?.length ? null : read;
   const [from, to] = ASSUMED[site.kind];
   const restsToday = hoursOn({ hours: '00:00~23:00', restDays: site.restDays }, date)?.length === 0;
   let spans = stated ?? (restsToday ? [] : [{ from: from * 60, to: to * 60 }]);
