@@ -32,8 +32,10 @@ export function joinStays(tokens: Token[]): Token[] {
     replaced.set(token, [{ kind: 'lodging' }]);
     if (token.kind === 'checkOut') {
       const times = clause.flatMap((part) => (part.kind === 'clock' ? part.at : []));
-      if (times.length > 0) checkOut = Math.min(...times);
-      for (const part of clause) if (isA(part, 'when', 'clock')) replaced.set(part, []);
+      if (times.length === 0) continue;
+      checkOut = Math.min(...times);
+      const said = clause.slice(0, clause.map(({ kind }) => kind).lastIndexOf('clock') + 1);
+      for (const part of [token, ...said]) if (isA(part, 'checkOut', 'when', 'clock')) replaced.set(part, []);
     } else {
       // Only the first time can be a window for arriving. A later range is the place's own hours.
       const first = clause.find((part) => isA(part, 'clock', 'range'));
