@@ -1,16 +1,18 @@
+import { readdirSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
 import en from './src/locales/en.json';
 
-const LANGUAGES = ['en', 'ko', 'ja', 'zh-Hans', 'zh-Hant', 'es', 'fr', 'de', 'ru', 'th', 'vi', 'id'];
+const LANGUAGES = readdirSync(`${__dirname}/src/locales`).flatMap((name) => name.match(/.+(?=\.json$)/) ?? []);
 
 const mapsKeys = { android: process.env.GOOGLE_MAPS_ANDROID_KEY, ios: process.env.GOOGLE_MAPS_IOS_KEY };
 
 /** iOS shows these in its permission prompts. Android words its prompts itself. */
 function iosPrompts(language: string): Record<string, string> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { permissions = en.permissions }: typeof en = require(`./src/locales/${language}.json`);
+  const { permissions }: typeof en = require(`./src/locales/${language}.json`);
   return {
     NSLocationWhenInUseUsageDescription: permissions.location,
+    NSPhotoLibraryUsageDescription: permissions.pickPhotos,
     NSPhotoLibraryAddUsageDescription: permissions.savePhotos,
   };
 }
@@ -61,10 +63,19 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
+    // The app never asks to read the library, but both modules link the calls that could, and the App Store then wants
+    // a reason. `false` in either plugin would delete it.
+    [
+      'expo-image-picker',
+      { photosPermission: en.permissions.pickPhotos, cameraPermission: false, microphonePermission: false },
+    ],
     [
       'expo-media-library',
-      { photosPermission: false, savePhotosPermission: en.permissions.savePhotos, granularPermissions: [] },
+      {
+        photosPermission: en.permissions.pickPhotos,
+        savePhotosPermission: en.permissions.savePhotos,
+        granularPermissions: [],
+      },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKeys.android, iosGoogleMapsApiKey: mapsKeys.ios }],
   ],

@@ -1,14 +1,16 @@
+import { LANGUAGES } from '@kfan/core';
 import { execSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { dependencies } from '../package.json';
 
 /** The manifest and the plist, as the config plugins generate them. */
-const { android, ios } = JSON.parse(
+const config = JSON.parse(
   execSync('npx expo config --type introspect --json', {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     maxBuffer: 1e8,
   }).toString(),
-)._internal.modResults;
+);
+const { android, ios } = config._internal.modResults;
 const { manifest } = android.manifest;
 
 /** Gradle merges each library's own manifest into the app's. */
@@ -35,7 +37,7 @@ test('Android gets only the network, foreground location and adding to the libra
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
-test('iOS can ask only for foreground location and adding to the library', () => {
+test('iOS has reasons for foreground location and the photo library only', () => {
   // The local network prompt is the development launcher's.
   expect(
     Object.keys(ios.infoPlist)
@@ -45,6 +47,14 @@ test('iOS can ask only for foreground location and adding to the library', () =>
     'NSLocalNetworkUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
   ]);
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+});
+
+test('each reason is given in every language', () => {
+  expect(Object.keys(config.locales).sort()).toEqual([...LANGUAGES].sort());
+  const reasons = LANGUAGES.flatMap((language) => Object.values(config.locales[language].ios));
+  expect(new Set(reasons).size).toBe(3 * LANGUAGES.length);
+  expect(ios.infoPlist).toMatchObject(config.locales.en.ios);
 });
