@@ -1,6 +1,7 @@
 import { emptyCache, library, ownFile, watchNetwork, willPick } from './cards-support';
 import { requestPermissionsAsync } from 'expo-media-library';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
 import { cards } from '@/lib/cards';
 import { clearSavedData } from '@/lib/clear-saved-data';
 import { captionLength } from '@/lib/four-cut';
@@ -53,4 +54,15 @@ test.each([
   ['  a \n b ', 3],
 ])('%j counts as %i characters', (caption, length) => {
   expect(captionLength(caption)).toBe(length);
+});
+
+test('on Android, the page ends where the keyboard begins, so the caption stays in view', async () => {
+  await openApp('/four-cut');
+  const [page] = screen.UNSAFE_getByType(KeyboardAvoidingView).children;
+  fireEvent(page, 'layout', { persist() {}, nativeEvent: { layout: { y: 0, height: 800 } } });
+  const event = Platform.OS === 'android' ? 'keyboardDidShow' : 'keyboardWillShow';
+  act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 500, height: 300 } }));
+  await settle();
+  // On iOS the scroll view insets itself, and padding would count the keyboard twice.
+  expect(page.children[0]).toHaveStyle({ paddingBottom: Platform.OS === 'android' ? 300 : 0 });
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 import { Line } from '@/components/ui/notice';
 import { StackPage } from '@/components/ui/page';
 import { Panel } from '@/components/ui/panel';
@@ -69,7 +70,8 @@ export function FourCutScreen(): ReactElement {
   );
 
   return (
-    <>
+    // Android draws edge to edge, so its keyboard no longer shrinks the window. On iOS the page insets itself.
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={{ flex: 1 }}>
       {staged && (
         <CardStage
           type="fourcut"
@@ -91,6 +93,6 @@ export function FourCutScreen(): ReactElement {
           text={t('fourCut.discardText')}
         />
       </StackPage>
-    </>
+    </KeyboardAvoidingView>
   );
 }
