@@ -1,13 +1,11 @@
 import type { FanSpot } from '@kfan/core';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
-import { Image } from 'expo-image';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Send from 'lucide-react-native/icons/send';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 import { DiscardGuard } from '@/components/cards/discard-guard';
 import { Button } from '@/components/ui/button';
 import { Group, Section } from '@/components/ui/group';
@@ -20,29 +18,25 @@ import { useFormat } from '@/hooks/use-format';
 import { usePhotoPicker } from '@/hooks/use-photo-picker';
 import { useSubmissions } from '@/hooks/use-submissions';
 import { queuePhoto } from '@/lib/photo-queue';
+import { PhotoChooser } from './photo-chooser';
 import { SubmissionRow } from './submission-row';
 
 /** The rights are confirmed for one photo, so another photo asks again. */
 type Chosen = { uri: string; rights: boolean };
 
-function Preview({ chosen, onChange }: { chosen: Chosen; onChange: (chosen: Chosen) => void }): ReactElement {
+function RightsBox({ chosen, onChange }: { chosen: Chosen; onChange: (chosen: Chosen) => void }): ReactElement {
   const { t } = useTranslation();
   const { uri, rights } = chosen;
   return (
-    <YStack gap={8}>
-      <View height={280} bg="$inset" rounded={16} overflow="hidden">
-        <Image source={{ uri }} accessibilityLabel={t('addPhoto.preview')} contentFit="contain" style={{ flex: 1 }} />
-      </View>
-      <Tap
-        role="checkbox"
-        aria-checked={rights}
-        onPress={() => onChange({ uri, rights: !rights })}
-        style={{ flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 }}
-      >
-        <Icon of={rights ? SquareCheck : Square} size={26} color={rights ? 'accent' : 'muted'} />
-        <Txt flex={1}>{t('addPhoto.rights')}</Txt>
-      </Tap>
-    </YStack>
+    <Tap
+      role="checkbox"
+      aria-checked={rights}
+      onPress={() => onChange({ uri, rights: !rights })}
+      style={{ flexDirection: 'row', alignItems: 'center', gap: 12 }}
+    >
+      <Icon of={rights ? SquareCheck : Square} size={26} color={rights ? 'accent' : 'muted'} />
+      <Txt flex={1}>{t('addPhoto.rights')}</Txt>
+    </Tap>
   );
 }
 
@@ -56,6 +50,7 @@ export function AddPhotoScreen({ spot }: { spot: FanSpot }): ReactElement {
     mutationFn: (uri: string) => queuePhoto(spot.id, uri),
     onSuccess: () => setChosen(undefined),
   });
+  const busy = picking || queue.isPending;
 
   async function choose(): Promise<void> {
     const [uri] = await pick(1);
@@ -66,22 +61,12 @@ export function AddPhotoScreen({ spot }: { spot: FanSpot }): ReactElement {
     <>
       {queue.isError && <Notice text={t('errors.storage')} />}
       <Button
-        tone={chosen ? 'quiet' : 'filled'}
-        icon={ImagePlus}
-        label={t(chosen ? 'addPhoto.change' : 'addPhoto.choose')}
-        busy={picking}
-        disabled={picking || queue.isPending}
-        onPress={() => void choose()}
+        icon={Send}
+        label={t('addPhoto.send')}
+        busy={queue.isPending}
+        disabled={!chosen?.rights || busy}
+        onPress={() => chosen && queue.mutate(chosen.uri)}
       />
-      {chosen && (
-        <Button
-          icon={Send}
-          label={t('addPhoto.send')}
-          busy={queue.isPending}
-          disabled={!chosen.rights || picking || queue.isPending}
-          onPress={() => queue.mutate(chosen.uri)}
-        />
-      )}
     </>
   );
 
@@ -91,7 +76,8 @@ export function AddPhotoScreen({ spot }: { spot: FanSpot }): ReactElement {
         <Txt kind="page">{format.name(spot.names)}</Txt>
         <Txt color="$muted">{t('addPhoto.hint')}</Txt>
       </YStack>
-      {chosen && <Preview chosen={chosen} onChange={setChosen} />}
+      <PhotoChooser uri={chosen?.uri} picking={picking} disabled={busy} onChoose={() => void choose()} />
+      {chosen && <RightsBox chosen={chosen} onChange={setChosen} />}
       {submitted.length > 0 && (
         <Section title={t('addPhoto.yours')}>
           <Group>
