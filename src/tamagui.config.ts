@@ -1,5 +1,5 @@
-import { defaultConfig } from '@tamagui/config/v5';
-import { createTamagui } from 'tamagui';
+import { createFont, createTamagui, isWeb } from '@tamagui/core';
+import { shorthands } from '@tamagui/shorthands/v4';
 
 export const PAGE_WIDTH = 800;
 export const PAGE_GUTTER = 16;
@@ -17,19 +17,19 @@ export const COVER_COLORS = [
   ['#2B2D42', '#FB7299'],
 ] as const;
 
-const { light, dark } = defaultConfig.themes;
+const grey = (lightness: number): string => `hsla(0, 0%, ${lightness}%, 1)`;
 const shared = { pink: '#FB7299', scrim: 'rgba(0,0,0,0.66)', onScrim: '#FFFFFF' };
 
 const themes = {
   light: {
     ...shared,
-    background: light.color2,
-    card: light.color1,
+    background: grey(97),
+    card: grey(100),
     glass: 'rgba(255,255,255,0.82)',
-    inset: light.color3,
-    line: light.color4,
-    color: light.color12,
-    muted: light.color9,
+    inset: grey(93),
+    line: grey(85),
+    color: grey(2),
+    muted: grey(30),
     shadowColor: 'rgba(0,0,0,0.1)',
     accent: '#C2255C',
     onAccent: '#FFFFFF',
@@ -39,13 +39,13 @@ const themes = {
   },
   dark: {
     ...shared,
-    background: dark.color1,
-    card: dark.color3,
+    background: grey(4),
+    card: grey(10),
     glass: 'rgba(32,32,32,0.86)',
-    inset: dark.color5,
-    line: dark.color5,
-    color: dark.color12,
-    muted: dark.color10,
+    inset: grey(20),
+    line: grey(20),
+    color: grey(100),
+    muted: grey(67),
     shadowColor: 'rgba(0,0,0,0.4)',
     accent: '#FF8FB0',
     onAccent: '#2A0713',
@@ -57,12 +57,24 @@ const themes = {
 
 export type ColorName = keyof typeof themes.light;
 
+const body = createFont({
+  family: isWeb
+    ? '-apple-system, system-ui, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif'
+    : 'System',
+  size: { true: 14 },
+});
+
+// Tamagui's ready-made config builds hundreds of themes at each launch, and the app would use none of them.
 const config = createTamagui({
-  ...defaultConfig,
   themes,
-  // The fan can choose a theme against the system's, so colours must not follow the system by themselves.
+  shorthands,
+  fonts: { body },
   settings: {
-    ...defaultConfig.settings,
+    defaultFont: 'body',
+    allowedStyleValues: 'somewhat-strict-web',
+    onlyAllowShorthands: true,
+    addThemeClassName: 'html',
+    // The fan can choose a theme against the system's, so colours must not follow the system by themselves.
     fastSchemeChange: false,
     shouldAddPrefersColorThemes: false,
     disableSSR: true,
@@ -74,7 +86,7 @@ const config = createTamagui({
 
 type FanConfig = typeof config;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type
   interface TamaguiCustomConfig extends FanConfig {}
 }

@@ -1,10 +1,10 @@
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
-import { XStack } from 'tamagui';
 import { OpenSettingsButton } from '@/components/stamp/open-settings-button';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';

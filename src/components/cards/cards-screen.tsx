@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import Grid from 'lucide-react-native/icons/grid-2x2-plus';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { TabPage, useTabListPadding } from '@/components/ui/page';

@@ -1,10 +1,11 @@
+import { useTheme, View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput } from 'react-native';
-import { useTheme, View, XStack, YStack } from 'tamagui';
 import { Icon } from '@/components/ui/icon';
 import { Line } from '@/components/ui/notice';
 import { Tap } from '@/components/ui/tap';

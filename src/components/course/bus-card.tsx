@@ -1,7 +1,7 @@
 import type { BusOption, RateTable } from '@kfan/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 import { Line } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
 import { Txt } from '@/components/ui/txt';

@@ -1,7 +1,7 @@
 import type { Course } from '@kfan/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { Line, Notice } from '@/components/ui/notice';
 import { useFormat } from '@/hooks/use-format';

@@ -1,11 +1,11 @@
 import type { Course } from '@kfan/core';
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapIcon from 'lucide-react-native/icons/map';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/failure-notice';
 import { StackPage } from '@/components/ui/page';

@@ -1,4 +1,6 @@
 import { dayTotals, type Course, type RateTable } from '@kfan/core';
+import { styled, View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -6,7 +8,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled, View, XStack, YStack } from 'tamagui';
 import { RouteSketch } from '@/components/map/route-sketch';
 import { CornerLabel } from '@/components/ui/corner-label';
 import { Line } from '@/components/ui/notice';

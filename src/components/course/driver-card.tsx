@@ -1,4 +1,5 @@
 import type { StopPlace } from '@kfan/core';
+import { XStack } from '@tamagui/stacks';
 import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
@@ -6,7 +7,6 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { XStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';

@@ -1,9 +1,9 @@
 import type { BusOption, Course, RateTable } from '@kfan/core';
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/group';
 import { Line } from '@/components/ui/notice';

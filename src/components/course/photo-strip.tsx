@@ -1,8 +1,8 @@
 import type { Photo, StopPlace } from '@kfan/core';
+import { View } from '@tamagui/core';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { View } from 'tamagui';
 import { CornerLabel } from '@/components/ui/corner-label';
 import { DrawnCover } from '@/components/ui/drawn-cover';
 import { creditOf, PlacePhoto, ShortCredit } from '@/components/ui/place-photo';

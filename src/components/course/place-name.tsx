@@ -1,6 +1,6 @@
 import type { Names } from '@kfan/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 import { Txt } from '@/components/ui/txt';
 import { useFormat } from '@/hooks/use-format';
 

@@ -1,9 +1,9 @@
 import { changeStay, dayTotals, MAX_STAY_MIN, MIN_STAY_MIN, type Course, type Stop } from '@kfan/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 import { Button, RoundButton } from '@/components/ui/button';
 import { Txt } from '@/components/ui/txt';
 import { updateCourse } from '@/hooks/use-course';

@@ -1,11 +1,11 @@
 import { changeStay, type Course, type Stop } from '@kfan/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { XStack, YStack } from 'tamagui';
 import { AddPhotoButton } from '@/components/add-photo/add-photo-button';
 import { StampButton } from '@/components/stamp/stamp-button';
 import { Button } from '@/components/ui/button';

@@ -1,6 +1,6 @@
 import type { Stop } from '@kfan/core';
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 import { Txt } from '@/components/ui/txt';
 
 export const NUMBER_SIZE = 28;

@@ -1,10 +1,10 @@
 import { swapRequestFor, type Alternative, type Course, type Stop } from '@kfan/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useQuery } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 import { FailureNotice } from '@/components/ui/failure-notice';
 import { Line, Notice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';

@@ -1,4 +1,6 @@
 import type { Course, Stop } from '@kfan/core';
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Flag from 'lucide-react-native/icons/flag';
@@ -7,7 +9,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, XStack, YStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';

@@ -1,11 +1,11 @@
 import { searchTitles, titleTypeSchema, type Title, type TitleType } from '@kfan/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { YStack } from '@tamagui/stacks';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { YStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';

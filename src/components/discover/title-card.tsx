@@ -1,8 +1,9 @@
 import { cityOf, type Title } from '@kfan/core';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, YStack } from 'tamagui';
 import { CornerLabel } from '@/components/ui/corner-label';
 import { Panel } from '@/components/ui/panel';
 import { Tap } from '@/components/ui/tap';

@@ -1,4 +1,5 @@
 import { TrueSheetProvider } from '@lodev09/react-native-true-sheet';
+import { TamaguiProvider } from '@tamagui/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -6,7 +7,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toaster } from 'sonner-native';
-import { TamaguiProvider } from 'tamagui';
 import { useAppearance } from '@/hooks/use-appearance';
 import { i18n } from '@/locales';
 import { queryClient } from '@/services';

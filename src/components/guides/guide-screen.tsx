@@ -1,9 +1,9 @@
+import { useTheme } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import Markdown, { type RenderRules } from 'react-native-markdown-display';
 import { toast } from 'sonner-native';
-import { useTheme } from 'tamagui';
 import { StackPage } from '@/components/ui/page';
 import { Panel } from '@/components/ui/panel';
 import { Txt } from '@/components/ui/txt';

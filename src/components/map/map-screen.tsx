@@ -1,10 +1,10 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import type { Course } from '@kfan/core';
+import { View } from '@tamagui/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from 'tamagui';
 import type { PhotoFiles } from '@/components/course/photo-strip';
 import { BackButton, Column } from '@/components/ui/page';
 import { useSheetLook } from '@/components/ui/sheet';

@@ -1,8 +1,8 @@
 import type { Stop } from '@kfan/core';
+import { YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { YStack } from 'tamagui';
 import { Thumbnail, type PhotoFiles } from '@/components/course/photo-strip';
 import { PlaceName } from '@/components/course/place-name';
 import { RoundButton } from '@/components/ui/button';

@@ -1,10 +1,10 @@
 import type { Point } from '@kfan/core';
+import { useTheme, useThemeName, View } from '@tamagui/core';
 import Constants from 'expo-constants';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
-import { useTheme, useThemeName, View } from 'tamagui';
 import { StopNumber } from '@/components/course/stop-number';
 import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/lib/network';

@@ -1,8 +1,9 @@
 import type { Stop } from '@kfan/core';
+import { useTheme, View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme, View, YStack } from 'tamagui';
 import { NUMBER_SIZE, StopNumber } from '@/components/course/stop-number';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';

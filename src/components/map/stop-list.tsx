@@ -1,8 +1,8 @@
 import type { Stop } from '@kfan/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 import { StopNumber } from '@/components/course/stop-number';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';

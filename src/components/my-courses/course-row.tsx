@@ -1,10 +1,11 @@
 import { titleById } from '@kfan/core';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { View, YStack } from 'tamagui';
 import { TitleCover } from '@/components/discover/title-cover';
 import { RoundButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';

@@ -1,8 +1,8 @@
 import { LANGUAGES } from '@kfan/core';
+import { View } from '@tamagui/core';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { Group, Row } from '@/components/ui/group';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';

@@ -1,3 +1,4 @@
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
@@ -8,7 +9,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
-import { View } from 'tamagui';
 import { Group, Row, Section } from '@/components/ui/group';
 import { StackPage } from '@/components/ui/page';
 import { Segments } from '@/components/ui/segments';

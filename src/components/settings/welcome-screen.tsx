@@ -1,9 +1,10 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, XStack, YStack } from 'tamagui';
 import { Column } from '@/components/ui/page';
 import { Txt } from '@/components/ui/txt';
 import { PAGE_GUTTER } from '@/tamagui.config';

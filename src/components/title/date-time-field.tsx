@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useTheme } from '@tamagui/core';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useTheme } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { useFormat } from '@/hooks/use-format';
 

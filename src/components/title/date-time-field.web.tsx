@@ -1,5 +1,5 @@
+import { useTheme } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { useTheme } from 'tamagui';
 import { TOUCH_SIZE } from '@/tamagui.config';
 import type { DateTimeFieldProps } from './date-time-field';
 

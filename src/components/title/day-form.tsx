@@ -1,10 +1,10 @@
 import { EARLIEST_START, LATEST_START, lengthSchema, type StartPlace } from '@kfan/core';
+import { View } from '@tamagui/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { Group, Row, Section } from '@/components/ui/group';
 import { Segments } from '@/components/ui/segments';
 import { useFormat } from '@/hooks/use-format';

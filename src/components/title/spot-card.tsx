@@ -1,6 +1,6 @@
 import { bundledPhotos, type FanSpot } from '@kfan/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 import { Cautions } from '@/components/course/cautions';
 import { PhotoStrip } from '@/components/course/photo-strip';
 import { PlaceName } from '@/components/course/place-name';

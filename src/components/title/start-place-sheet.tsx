@@ -1,12 +1,12 @@
 import { searchStartPlaces, type StartPlace } from '@kfan/core';
 import { FlashList } from '@shopify/flash-list';
+import { View } from '@tamagui/core';
 import Building from 'lucide-react-native/icons/building';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import Plane from 'lucide-react-native/icons/plane';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/group';
 import { SearchField } from '@/components/ui/search-field';

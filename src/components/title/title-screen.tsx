@@ -1,4 +1,6 @@
 import { cityOf, relatedTitles, spotsOf, startPlaceById, type Title } from '@kfan/core';
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -6,7 +8,6 @@ import Route from 'lucide-react-native/icons/route';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, XStack, YStack } from 'tamagui';
 import { PlaceName } from '@/components/course/place-name';
 import { TitleCover } from '@/components/discover/title-cover';
 import { Button } from '@/components/ui/button';

@@ -1,7 +1,8 @@
+import { useTheme, View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useTheme, View, XStack } from 'tamagui';
 import { Icon } from './icon';
 import { Tap } from './tap';
 import { Txt } from './txt';

@@ -1,7 +1,7 @@
 import type { StopKind, TitleType } from '@kfan/core';
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { View } from 'tamagui';
 import { COVER_COLORS } from '@/tamagui.config';
 import { Txt } from './txt';
 

@@ -1,6 +1,6 @@
+import { useTheme, useThemeName, View } from '@tamagui/core';
 import { BlurView } from 'expo-blur';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTheme, useThemeName, View } from 'tamagui';
 
 /** A blurred pill. The wash over the blur keeps text readable over any cover, and on Android, which does not blur. */
 export function Glass({ children }: PropsWithChildren): ReactElement {

@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 import { Icon } from './icon';
 import { Panel } from './panel';
 import { Tap } from './tap';

@@ -1,6 +1,6 @@
+import { useTheme, View } from '@tamagui/core';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useTheme, View } from 'tamagui';
 import type { ColorName } from '@/tamagui.config';
 
 type Props = { of: LucideIcon; size?: number; color?: ColorName };

@@ -1,8 +1,9 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 import { Icon } from './icon';
 import { Txt } from './txt';
 

@@ -1,3 +1,5 @@
+import { styled, View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Settings from 'lucide-react-native/icons/settings';
@@ -5,7 +7,6 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled, View, XStack, YStack } from 'tamagui';
 import { PAGE_GUTTER, PAGE_WIDTH, TOUCH_SIZE } from '@/tamagui.config';
 import { RoundButton } from './button';
 import { Txt } from './txt';

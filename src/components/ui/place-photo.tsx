@@ -1,9 +1,9 @@
 import { FAN_CREDIT, TOURISM_CREDIT, type Photo } from '@kfan/core';
+import { View } from '@tamagui/core';
 import { Image } from 'expo-image';
 import type { TFunction } from 'i18next';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'tamagui';
 import { useFileUri } from '@/lib/files';
 import { photoAddress } from '@/services/backend-url';
 import { CornerLabel } from './corner-label';

@@ -1,9 +1,10 @@
+import { useTheme, View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
-import { useTheme, View, XStack } from 'tamagui';
 import { TOUCH_SIZE } from '@/tamagui.config';
 import { Glass } from './glass';
 import { Icon } from './icon';

@@ -1,9 +1,10 @@
 import { TrueSheet, type TrueSheetProps } from '@lodev09/react-native-true-sheet';
+import { useTheme } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useTheme, XStack, YStack } from 'tamagui';
 import { PAGE_GUTTER, PAGE_WIDTH } from '@/tamagui.config';
 import { Button, RoundButton } from './button';
 import { Txt } from './txt';

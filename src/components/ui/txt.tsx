@@ -1,4 +1,4 @@
-import { styled, Text } from 'tamagui';
+import { styled, Text } from '@tamagui/core';
 
 /** All text. `kind` picks its size and weight from the type scale. */
 export const Txt = styled(Text, {
