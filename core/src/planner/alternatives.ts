@@ -4,7 +4,7 @@ import { distanceM, travelMinutes } from '../geo';
 import type { Alternative, SwapAnswer, SwapRequest } from '../model/api';
 import type { FanSpot } from '../model/catalogue';
 import type { StopPlace } from '../model/course';
-import type { Place } from '../model/place';
+import { placeKindSchema, type Place, type PlaceKind } from '../model/place';
 import { toMinutes } from '../time';
 import { known } from './lookup';
 import { visitWindows } from './opening';
@@ -63,6 +63,19 @@ function keepsTheDay(sort: Sort, { old, others, arrive, isLastFanSpot, isLunch }
   return (meals === 0 && isWithin(arrive, LUNCH)) || (meals <= 1 && isWithin(arrive, DINNER));
 }
 
+/** The fillers within a swap's reach, those of the stop's own kind first. The others are ranked only if needed. */
+function* ranked(old: StopPlace, kinds: PlaceKind[], index: PlaceIndex): Generator<Place> {
+  const around = index.around([old], SWAP_REACH_M);
+  for (const group of [kinds.filter((kind) => kind === old.kind), kinds.filter((kind) => kind !== old.kind)]) {
+    const byScore: Place[][] = [];
+    for (const { place, price } of around) {
+      const metres = group.includes(place.kind) ? distanceM(old, place) : Infinity;
+      if (metres <= SWAP_REACH_M) (byScore[travelMinutes(metres) + price] ??= []).push(place);
+    }
+    for (const equals of Object.values(byScore)) yield* equals.sort((a, b) => (a.contentId < b.contentId ? -1 : 1));
+  }
+}
+
 /** The fillers that may stand in, best first. Checked one at a time, as a city has hundreds and five are wanted. */
 function* nearbyFillers(
   gap: Gap,
@@ -74,19 +87,8 @@ function* nearbyFillers(
   const inCourse = spots.filter((spot) => course.some(({ refId }) => refId === spot.id));
   const anchors = inCourse.length > 0 ? inCourse : spots;
   const taken = course.flatMap(({ refId }) => index.byId(refId)?.place ?? []);
-  const suitedKinds = (['sight', 'restaurant', 'cafe'] as const).filter((kind) => suits({ kind }));
-  const ranked = index
-    .around([gap.old], SWAP_REACH_M)
-    .filter(({ place }) => suitedKinds.includes(place.kind))
-    .map(({ place, price }) => {
-      const metres = distanceM(gap.old, place);
-      return { place, metres, isOtherKind: Number(place.kind !== gap.old.kind), score: travelMinutes(metres) + price };
-    })
-    .filter(({ metres }) => metres <= SWAP_REACH_M)
-    .sort(
-      (a, b) => a.isOtherKind - b.isOtherKind || a.score - b.score || (a.place.contentId < b.place.contentId ? -1 : 1),
-    );
-  for (const { place } of ranked) {
+  const suitedKinds = placeKindSchema.options.filter((kind) => suits({ kind }));
+  for (const place of ranked(gap.old, suitedKinds, index)) {
     if (!anchors.some((spot) => distanceM(spot, place) <= FILLER_REACH_M)) continue;
     if (spots.some((spot) => isSpotItself(place, spot, distanceM(spot, place)))) continue;
     if (taken.some((other) => other === place || areTwins(other, place))) continue;

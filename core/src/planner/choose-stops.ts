@@ -5,7 +5,7 @@ import { shortlist, type Outing } from './shortlist';
 import { isConceivable } from './solver/conceivable';
 import { goalsInOrder, type Goal } from './solver/goals';
 import { buildProblem, spotVisits, type Problem, type Visit } from './solver/problem';
-import { recipesFor } from './solver/recipe';
+import { leadsFor, recipesFor } from './solver/recipe';
 import { Search } from './solver/search';
 
 export interface Choice {
@@ -26,19 +26,31 @@ export interface Attempt {
 /** How many times the shortlist's size each further look is. The last takes in every place. */
 const WIDER = [3, 9, Infinity];
 /** Keeps a hopeless look among hundreds of places short. */
-const MAX_STEPS = 20_000;
+const MAX_WIDE_STEPS = 20_000;
+/** Keeps a freak list of places from holding up the server. */
+const MAX_STEPS = 50_000;
 const START_STEP_MIN = 30;
 
 const visitsOn = (problem: Problem, order: number[]): Visit[] => order.map((at) => problem.visits[at]!);
 
-/** The best goal that these visits can meet, by the cheapest route. Exact. */
-export function solve(visits: Visit[], outing: Outing): Attempt {
+/** The same places in their shortest order, which among so few is always quick to prove. */
+function reorder(stops: Visit[], goal: Goal, whole: Problem): Visit[] {
+  const own = whole.visits.filter(({ place }) => stops.some((stop) => stop.place === place));
+  const problem = buildProblem(own, whole);
+  return visitsOn(problem, new Search(problem).cheapest(recipesFor(goal, problem)).best!.order);
+}
+
+/** The best goal that these visits can meet, by the cheapest route. Past `maxSteps`, only the order is still exact. */
+export function solve(visits: Visit[], outing: Outing, maxSteps = MAX_STEPS): Attempt {
   const problem = buildProblem(visits, outing);
   const search = new Search(problem);
   const missed: Goal[] = [];
   for (const goal of goalsInOrder(visits, outing.area.terminal, outing.length)) {
-    const route = search.cheapest(recipesFor(goal, problem));
-    if (route) return { problem, met: goal, stops: visitsOn(problem, route.order), missed };
+    const { best, isProven } = search.cheapest(recipesFor(goal, problem), maxSteps);
+    if (best) {
+      const stops = visitsOn(problem, best.order);
+      return { problem, met: goal, stops: isProven ? stops : reorder(stops, goal, problem), missed };
+    }
     missed.push(goal);
   }
   return { problem, met: null, stops: [], missed };
@@ -46,10 +58,11 @@ export function solve(visits: Visit[], outing: Outing): Attempt {
 
 /** The stops of some route among `visits` that meets the earliest of `goals` that any does. */
 function findBetter(visits: Visit[], goals: Goal[], outing: Outing): Visit[] {
+  if (goals.every((goal) => leadsFor(goal, { visits, start: outing.start }).length === 0)) return [];
   const problem = buildProblem(visits, outing);
   const search = new Search(problem);
   for (const goal of goals) {
-    const route = search.any(recipesFor(goal, problem), MAX_STEPS);
+    const route = search.any(recipesFor(goal, problem), MAX_WIDE_STEPS);
     if (route) return visitsOn(problem, route.order);
   }
   return [];

@@ -3,6 +3,7 @@ import { type Alternative, type PlanRequest, type SwapRequest } from '../model/a
 import { stopPlaceSchema, type Day, type Stop } from '../model/course';
 import { Refusal } from '../refusal';
 import { MINUTES_PER_DAY } from '../time';
+import { mendAfter } from './mend';
 import { endAt, isLunch, retime, untimedStop } from './retime';
 import { isFanSpot } from './rules';
 
@@ -49,6 +50,12 @@ export function changeStay<D extends Day>(day: D, order: number, minutes: number
   const overrun = endAt(changed) - (MINUTES_PER_DAY - 1);
   if (overrun <= 0 || stayMin <= stop.stayMin) return changed;
   return changeStay(day, order, Math.max(stop.stayMin, stayMin - overrun));
+}
+
+/** Takes a large site's longer stay, and reorders the stops after it if that saves lunch or a door. */
+export function takeSuggestedStay<D extends Day>(day: D, order: number): D {
+  const { suggestedStayMin, stayMin } = stopAt(day, order);
+  return mendAfter(changeStay(day, order, suggestedStayMin ?? stayMin), order);
 }
 
 const refIds = (day: Day): string[] => day.stops.map(({ refId }) => refId);

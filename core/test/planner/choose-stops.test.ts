@@ -1,5 +1,11 @@
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { MONDAY, at, filler, idsOf, open, planIn, row, spot, town } from './support/world';
+import { solve } from '../../src/planner/choose-stops';
+import { shortlist } from '../../src/planner/shortlist';
+import { recipesFor } from '../../src/planner/solver/recipe';
+import { followRoute } from '../../src/planner/solver/route';
+import { allRoutes } from './support/all-routes';
+import { MONDAY, anyWorld, at, filler, idsOf, open, outingIn, planIn, row, spot, town } from './support/world';
 
 const without = (kind: string) => town().filter((place) => place.kind !== kind);
 
@@ -81,4 +87,25 @@ it('looks past the shortlist before it gives up the cafe', () => {
   const places = [...without('cafe'), ...tooEarly, ...row('cafe', 'far', 1, 4000, open('10:00~12:00'))];
   const day = planIn({ spots: [spot('a', 0, open('09:00~10:30'))], places });
   expect(idsOf(day)).toContain('far0');
+});
+
+it('still gives the shortest order of its stops when the search runs out of steps', () => {
+  const property = fc.property(anyWorld(6, 12), fc.nat(10), (world, maxSteps) => {
+    const outing = outingIn(world);
+    const { problem, met, stops } = solve(shortlist(outing, 1).visits, outing, maxSteps);
+    fc.pre(met !== null);
+    const order = stops.map((stop) => problem.visits.indexOf(stop));
+    const sites = (route: number[]) =>
+      route
+        .map((at) => problem.visits[at].place.refId)
+        .sort()
+        .join();
+    const recipes = recipesFor(met!, problem);
+    const rivals = recipes
+      .flatMap((recipe) => allRoutes(problem, recipe))
+      .filter((r) => sites(r.order) === sites(order));
+    const recipe = recipes.find(({ quota }) => quota === stops.reduce((sum, { takes }) => sum + takes, 0))!;
+    expect(followRoute(problem, recipe, order)!.cost).toBe(Math.min(...rivals.map(({ cost }) => cost)));
+  });
+  fc.assert(property, { seed: 4, numRuns: 100 });
 });

@@ -9,6 +9,8 @@ const SAME_SITE_M = 100;
 export const SAME_NAME_M = 1100;
 /** Two fillers may be neighbours, as a palace gate and a museum are, but not share a pin. */
 const SAME_PIN_M = 30;
+/** Anywhere in Korea this is further than all three, and quicker to check than a distance. */
+const FAR_DEGREES = 0.013;
 
 /** Drops what varies between two spellings of a name, such as the two words for a beach. */
 const squeeze = (name: string): string =>
@@ -46,7 +48,7 @@ export function isSpotItself(place: Place, spot: FanSpot, metres: number): boole
 
 /** Whether two fillers are one place, or one is part of the other, so that a day should hold only one of them. */
 export function areTwins(a: Place, b: Place): boolean {
-  if (a.kind !== b.kind) return false;
+  if (a.kind !== b.kind || Math.abs(a.lat - b.lat) > FAR_DEGREES || Math.abs(a.lng - b.lng) > FAR_DEGREES) return false;
   const metres = distanceM(a, b);
   if (a.kind !== 'sight') return metres <= SAME_SITE_M && namesOverlap(a.name, b.name);
   return metres <= SAME_PIN_M || (metres <= SAME_NAME_M && namesOverlap(a.name, b.name));

@@ -5,9 +5,11 @@
  * It solves an easier problem, in which a site may be visited again, though not straight after the next stop. So it
  * never overstates a cost and never rules out a time that works.
  */
-import { MAX_WAIT_MIN } from '../rules';
+import { LEAST_LEG_MIN } from '../../geo';
+import { LUNCH, MAX_WAIT_MIN } from '../rules';
 import type { Problem } from './problem';
-import { covers, type Quota } from './quota';
+import { ONE, covers, type Quota } from './quota';
+import type { Recipe } from './recipe';
 
 /** Larger than any cost or time, and small enough to add up as an integer. */
 export const NEVER = 1_000_000;
@@ -21,6 +23,7 @@ export interface Rest {
   /** Leaving earlier would mean too long a wait somewhere, and leaving later a shut door or a late end. */
   leaveFrom: number;
   leaveBy: number;
+  options: Option[];
 }
 
 /** One way for a day to go on: a visit, and the rest after it. */
@@ -35,22 +38,22 @@ export interface Option {
   reachBy: number;
 }
 
-/** The ways to go on with a quota left. Each entry of the table is worked out when it is first needed. */
-export type Bound = (left: Quota) => Option[];
+/** The ways to begin a recipe. Only the entries of the table that they lead to are worked out. */
+export type Bound = (recipe: Recipe) => Option[];
 
 /** The least cost of `rest` for a route that came from `site`, and so cannot go back there. */
 function costAvoiding(rest: Rest, site: number): number {
   return rest.next === site ? rest.otherCost : rest.cost;
 }
 
-function optionOf({ visits, siteOf }: Problem, at: number, toll: number, after: Rest): Option | null {
+function optionOf({ visits, siteOf }: Problem, at: number, toll: number, after: Rest, soonest: number): Option | null {
   const { windows, stayMin, price } = visits[at]!;
   let reachFrom = NEVER;
   let reachBy = -NEVER;
   for (const window of windows) {
     const first = Math.max(window.from, after.leaveFrom - stayMin);
     const last = Math.min(window.to, after.leaveBy - stayMin);
-    if (first > last) continue;
+    if (first > last || soonest > last) continue;
     reachFrom = Math.min(reachFrom, first === window.from ? first - MAX_WAIT_MIN : first);
     reachBy = last;
   }
@@ -58,9 +61,9 @@ function optionOf({ visits, siteOf }: Problem, at: number, toll: number, after: 
 }
 
 /** The best of the options that can follow visit `from`. */
-function restAfter({ visits, travel, siteOf }: Problem, from: number, options: Option[]): Rest {
+function restAfter({ visits, travel, siteOf }: Problem, from: number, options: Option[], soonestLeave: number): Rest {
   const { windows, stayMin } = visits[from]!;
-  const firstLeave = windows[0]!.from + stayMin;
+  const firstLeave = Math.max(soonestLeave, windows[0]!.from + stayMin);
   const lastLeave = windows[windows.length - 1]!.to + stayMin;
   const legs = travel[from]!;
   const here = siteOf[from]!;
@@ -85,7 +88,7 @@ function restAfter({ visits, travel, siteOf }: Problem, from: number, options: O
       next = option.site;
     }
   }
-  return { cost, next, otherCost, leaveFrom, leaveBy };
+  return { cost, next, otherCost, leaveFrom, leaveBy, options };
 }
 
 /** The table's entries for one quota. `rests` are by the visit that was just made. */
@@ -102,29 +105,41 @@ interface Table {
   rows: Map<Quota, Row>;
 }
 
-function restOf(table: Table, from: number, left: Quota): Rest {
-  if (left === 0) return table.done;
-  const { options, rests } = rowOf(table, left);
-  return (rests[from] ??= restAfter(table.problem, from, options));
+/** `soonest` is the earliest that any route could get to a stop with `left` to go: all its stays, and the least legs. */
+function optionAt(table: Table, at: number, left: Quota, soonest: number): Option | null {
+  const { takes, windows, stayMin } = table.problem.visits[at]!;
+  if (!covers(left, takes) || windows[windows.length - 1]!.to < soonest) return null;
+  const after = restOf(table, at, left - takes, soonest + stayMin);
+  return optionOf(table.problem, at, table.tolls[at]!, after, soonest);
 }
 
-function rowOf(table: Table, left: Quota): Row {
-  const { problem, tolls, rows } = table;
-  const known = rows.get(left);
-  if (known) return known;
-  const row: Row = { options: [], rests: new Array<Rest>(problem.visits.length) };
-  for (let at = 0; at < problem.visits.length; at++) {
-    const { takes } = problem.visits[at]!;
-    const option = covers(left, takes) && optionOf(problem, at, tolls[at]!, restOf(table, at, left - takes));
+function restOf(table: Table, from: number, left: Quota, soonestLeave: number): Rest {
+  if (left === 0) return table.done;
+  const { options, rests } = table.rows.get(left) ?? addRow(table, left, soonestLeave + LEAST_LEG_MIN);
+  return (rests[from] ??= restAfter(table.problem, from, options, soonestLeave));
+}
+
+function addRow(table: Table, left: Quota, soonest: number): Row {
+  const count = table.problem.visits.length;
+  const row: Row = { options: [], rests: new Array<Rest>(count) };
+  const missedLunch = covers(left, ONE.lunch) && soonest > LUNCH.to;
+  for (let at = 0; at < count && !missedLunch; at++) {
+    const option = optionAt(table, at, left, soonest);
     if (option) row.options.push(option);
   }
-  rows.set(left, row);
+  table.rows.set(left, row);
   return row;
 }
 
 /** `tolls` are added to the visits' prices; tolls.ts says why. */
-export function createBound(problem: Problem, deadline: number, tolls: Int16Array): Bound {
-  const done = { cost: 0, next: -1, otherCost: 0, leaveFrom: 0, leaveBy: deadline };
-  const table: Table = { problem, tolls, done, rows: new Map() };
-  return (left) => rowOf(table, left).options;
+export function createBound(problem: Problem, tolls: Int16Array): Bound {
+  const tables = new Map<string, Table>();
+  return ({ leads, quota, deadline, soonestEnd }) => {
+    // Recipes that agree on these two times agree on the times of every row, and so can share them.
+    const key = `${soonestEnd} ${deadline}`;
+    const done = { cost: 0, next: -1, otherCost: 0, leaveFrom: 0, leaveBy: deadline, options: [] };
+    const table = tables.get(key) ?? { problem, tolls, done, rows: new Map() };
+    tables.set(key, table);
+    return leads.flatMap((at) => optionAt(table, at, quota, problem.start) ?? []);
+  };
 }

@@ -37,7 +37,8 @@ export function createDominance(problem: Problem): Dominance {
       if (cost > standing.cost || leave > standing.leave) continue;
       if (leave === standing.leave || everyDoorHasOpened(problem, left, leave)) return true;
     }
-    tried.set(key, [...rivals, standing]);
+    rivals.push(standing);
+    tried.set(key, rivals);
     return false;
   };
 }

@@ -1,4 +1,5 @@
 /** The exact mixes of stops that would meet a goal, less those that plain arithmetic rules out. */
+import { LEAST_LEG_MIN } from '../../geo';
 import { beginAt } from '../opening';
 import { PRICE_MIN } from '../places/price';
 import { DAY_SIZE, LAST_END, LUNCH, LUNCH_DUE, MAX_CAFES, STAY_MIN, isCafe, isRestaurant } from '../rules';
@@ -12,6 +13,8 @@ export interface Recipe {
   spots: number;
   /** The visits that may come first. */
   leads: number[];
+  /** When its stays would end if every leg were as short as can be. */
+  soonestEnd: number;
   /** The last stay ends by then. */
   deadline: number;
   /** The price of the mix itself, in minutes. */
@@ -37,7 +40,9 @@ function priceOfMix(cafes: number, dinners: number, start: number): number {
 export function mixesFor(goal: Goal, problem: Problem, plentiful: ReadonlySet<Slot>): Mix[] {
   const usable = problem.visits.filter((visit) => isAllowed(visit, goal));
   const supply = (slot: Slot): number =>
-    plentiful.has(slot) ? Infinity : usable.filter((visit) => visit.slot === slot).length;
+    plentiful.has(slot)
+      ? Infinity
+      : new Set(usable.filter((visit) => visit.slot === slot).map(({ site }) => site)).size;
   const spots = new Map(usable.filter(({ spot }) => spot !== null).map(({ spot, place }) => [spot!, place]));
   const spotCafes = [...spots.values()].filter(isCafe).length;
   const spotMeals = [...spots.values()].filter(isRestaurant).length;
@@ -62,24 +67,38 @@ export function mixesFor(goal: Goal, problem: Problem, plentiful: ReadonlySet<Sl
           sights * STAY_MIN.sight +
           fillerCafes * STAY_MIN.cafe +
           fillerMeals * STAY_MIN.restaurant;
-        const leastTravelMin = goal.stops - 1;
-        if (problem.start + staysMin + leastTravelMin > deadline) continue;
+        const soonestEnd = problem.start + staysMin + (goal.stops - 1) * LEAST_LEG_MIN;
+        if (soonestEnd > deadline) continue;
 
         const quota = spotsQuota + sights * ONE.sight + cafes * ONE.cafe + lunches * ONE.lunch + dinners * ONE.dinner;
-        mixes.push({ quota, spots: goal.spots, deadline, price: priceOfMix(cafes, dinners, problem.start) });
+        mixes.push({
+          quota,
+          spots: goal.spots,
+          soonestEnd,
+          deadline,
+          price: priceOfMix(cafes, dinners, problem.start),
+        });
       }
   return mixes;
 }
 
-export function leadsFor(goal: Goal, { visits, start }: Problem): number[] {
+export function leadsFor(goal: Goal, { visits, start }: Pick<Problem, 'visits' | 'start'>): number[] {
   return [...visits.keys()].filter((at) => {
     const visit = visits[at]!;
     return visit.spot === goal.lead && isAllowed(visit, goal) && beginAt(visit.windows, start) !== null;
   });
 }
 
+/** False for an early first stop after which every door is still shut. */
+function hasSequel({ visits, travel, siteOf, start }: Problem, lead: number): boolean {
+  const leave = beginAt(visits[lead]!.windows, start)! + visits[lead]!.stayMin;
+  return visits.some(
+    ({ windows }, at) => siteOf[at] !== siteOf[lead] && beginAt(windows, leave + travel[lead]![at]!) !== null,
+  );
+}
+
 export function recipesFor(goal: Goal, problem: Problem): Recipe[] {
-  const leads = leadsFor(goal, problem);
+  const leads = leadsFor(goal, problem).filter((lead) => goal.stops === 1 || hasSequel(problem, lead));
   if (leads.length === 0) return [];
   return mixesFor(goal, problem, new Set())
     .map((mix) => ({ ...mix, leads: leads.filter((at) => covers(mix.quota, problem.visits[at]!.takes)) }))

@@ -1,6 +1,6 @@
 /** Branch and bound: chooses the stops and their order together. */
 import { beginAt } from '../opening';
-import { NEVER, createBound, type Bound } from './bound';
+import { NEVER, createBound, type Bound, type Option } from './bound';
 import { createDominance, type Dominance, type Standing } from './dominance';
 import { firstRoute } from './first-order';
 import type { Problem } from './problem';
@@ -20,7 +20,6 @@ interface Run {
 interface Tree {
   problem: Problem;
   recipe: Recipe;
-  bound: Bound;
   tolls: Tolls;
   isDominated: Dominance;
   order: number[];
@@ -28,21 +27,33 @@ interface Tree {
   used: boolean[];
 }
 
-interface Step extends Standing {
+/** A part-route, and the ways in which it may go on. */
+interface Fork extends Standing {
+  options: Option[];
+}
+
+interface Step extends Fork {
   at: number;
   /** No route through this step costs less. */
   atLeast: number;
 }
 
+export interface Outcome {
+  /** The cheapest route that the search came upon. */
+  best: Route | null;
+  /** Whether it ruled out every other, which it has unless it ran out of steps. */
+  isProven: boolean;
+}
+
 const toBeat = (run: Run): number => run.best?.cost ?? NEVER;
 
 /** The visits that can come next and may still cost less than `limit`, the most promising first. */
-function nextSteps(tree: Tree, last: Standing, left: Quota, limit: number): Step[] {
+function nextSteps(tree: Tree, last: Fork, left: Quota, limit: number): Step[] {
   const { problem, recipe, tolls, order, used } = tree;
   const legs = order.length === 0 ? null : problem.travel[order[order.length - 1]!]!;
   const mostRefund = refund(tolls, problem, used, sightsIn(left));
   const steps: Step[] = [];
-  for (const { at, site, price, after } of tree.bound(left)) {
+  for (const { at, site, price, after } of last.options) {
     const leg = legs ? legs[at]! : 0;
     const restCost = after.next >= 0 && used[after.next] ? after.otherCost : after.cost;
     const floor = last.cost + leg + price + restCost - mostRefund;
@@ -50,7 +61,7 @@ function nextSteps(tree: Tree, last: Standing, left: Quota, limit: number): Step
 
     const visit = problem.visits[at]!;
     const begin = beginAt(visit.windows, last.leave + leg);
-    if (begin === null || !(legs ? isAllowed(visit, recipe) : recipe.leads.includes(at))) continue;
+    if (begin === null || !isAllowed(visit, recipe)) continue;
     const leave = begin + visit.stayMin;
     if (leave < after.leaveFrom || leave > after.leaveBy) continue;
 
@@ -58,12 +69,12 @@ function nextSteps(tree: Tree, last: Standing, left: Quota, limit: number): Step
     used[site] = true;
     const atLeast = cost + restCost - refund(tolls, problem, used, sightsIn(left - visit.takes));
     used[site] = false;
-    if (atLeast < limit) steps.push({ at, leave, cost, atLeast });
+    if (atLeast < limit) steps.push({ at, leave, cost, atLeast, options: after.options });
   }
   return steps.sort((a, b) => a.atLeast - b.atLeast);
 }
 
-function extend(tree: Tree, last: Standing, left: Quota, run: Run): void {
+function extend(tree: Tree, last: Fork, left: Quota, run: Run): void {
   const { problem, order, used } = tree;
   if (left === 0) {
     run.best = { order: [...order], cost: last.cost };
@@ -85,17 +96,18 @@ function extend(tree: Tree, last: Standing, left: Quota, run: Run): void {
 export class Search {
   private readonly problem: Problem;
   private readonly tolls: Tolls;
-  /** By deadline. */
-  private readonly bounds = new Map<number, Bound>();
+  private readonly bound: Bound;
 
   constructor(problem: Problem) {
     this.problem = problem;
     this.tolls = tollsFor(problem);
+    this.bound = createBound(problem, this.tolls.of);
   }
 
-  /** The cheapest route that follows one of the recipes; null only if there is none. */
-  cheapest(recipes: Recipe[]): Route | null {
-    return this.solve(recipes, { best: null, stepsLeft: Infinity, stopAtFirst: false });
+  /** The cheapest route that follows one of the recipes. */
+  cheapest(recipes: Recipe[], maxSteps = Infinity): Outcome {
+    const run = { best: null, stepsLeft: maxSteps, stopAtFirst: false };
+    return { best: this.solve(recipes, run), isProven: run.stepsLeft >= 0 };
   }
 
   /** Some route that follows one of the recipes, if one turns up within `maxSteps`. For long lists of visits. */
@@ -104,18 +116,16 @@ export class Search {
   }
 
   private solve(recipes: Recipe[], run: Run): Route | null {
-    const { problem, tolls, bounds } = this;
+    const { problem, tolls } = this;
     for (const recipe of recipes) {
       if (recipe.price >= toBeat(run)) continue;
       const first = firstRoute(problem, recipe);
       if (first && first.cost < toBeat(run)) run.best = first;
       if (run.best && run.stopAtFirst) break;
 
-      const bound = bounds.get(recipe.deadline) ?? createBound(problem, recipe.deadline, tolls.of);
-      bounds.set(recipe.deadline, bound);
       const isDominated = createDominance(problem);
-      const tree = { problem, recipe, bound, tolls, isDominated, order: [], used: problem.visits.map(() => false) };
-      extend(tree, { leave: problem.start, cost: recipe.price }, recipe.quota, run);
+      const tree = { problem, recipe, tolls, isDominated, order: [], used: problem.visits.map(() => false) };
+      extend(tree, { leave: problem.start, cost: recipe.price, options: this.bound(recipe) }, recipe.quota, run);
     }
     return run.best;
   }

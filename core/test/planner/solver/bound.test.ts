@@ -15,12 +15,11 @@ it('is never above the cost of a real route, once its tolls are refunded', () =>
     fc.pre(met !== null);
     const tolls = tollsFor(problem);
     for (const recipe of recipesFor(met!, problem)) {
-      const bound = createBound(problem, recipe.deadline, tolls.of);
+      const bound = createBound(problem, tolls.of);
       for (const { order, cost } of allRoutes(problem, recipe).slice(0, 200)) {
         const left = recipe.quota - problem.visits[order[0]].takes;
         const rest =
-          bound(recipe.quota).find(({ at }) => at === order[0])!.after.cost -
-          refund(tolls, problem, [], sightsIn(left));
+          bound(recipe).find(({ at }) => at === order[0])!.after.cost - refund(tolls, problem, [], sightsIn(left));
         expect(recipe.price + problem.visits[order[0]].price + rest).toBeLessThanOrEqual(cost);
       }
     }
@@ -32,12 +31,15 @@ const problem = problemIn({
   spots: [spot('a', 0)],
   places: [filler('restaurant', 'r', 750), filler('sight', 's', 300)],
 });
-const bound = createBound(problem, 16 * 60, new Int16Array(problem.visits.length));
+const bound = createBound(problem, new Int16Array(problem.visits.length));
 
-const afterSpot = (left: number) => bound(spotQuota(0) + left).find(({ at }) => at === 0)?.after;
+const afterSpot = (left: number, stops: number) => {
+  const soonestEnd = problem.start + 30 + stops * 61;
+  return bound({ quota: spotQuota(0) + left, spots: 1, leads: [0], soonestEnd, deadline: 21 * 60, price: 0 })[0]?.after;
+};
 
 it('knows between which times the rest of a day can be begun', () => {
-  expect(afterSpot(ONE.lunch)).toMatchObject({
+  expect(afterSpot(ONE.lunch, 1)).toMatchObject({
     cost: 10 + PRICE_MIN.notStarter,
     leaveFrom: 690 - 30 - 10,
     leaveBy: 840 - 10,
@@ -45,6 +47,6 @@ it('knows between which times the rest of a day can be begun', () => {
 });
 
 it('does not go back and forth between two sites', () => {
-  expect(afterSpot(ONE.sight + ONE.lunch)).toBeDefined();
-  expect(afterSpot(2 * ONE.sight + ONE.lunch)).toBeUndefined();
+  expect(afterSpot(ONE.sight + ONE.lunch, 2)).toBeDefined();
+  expect(afterSpot(2 * ONE.sight + ONE.lunch, 3)).toBeUndefined();
 });

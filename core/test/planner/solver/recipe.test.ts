@@ -21,7 +21,7 @@ it('counts a fan spot that is a cafe as the cafe', () => {
 });
 
 it('lets an early day go without lunch only if it is over by 12:30', () => {
-  const recipes = recipesFor(IDEAL, problemIn({ ...world, startTime: '07:00' }));
+  const recipes = recipesFor(IDEAL, problemIn({ ...world, startTime: '08:00' }));
   expect(recipes.find(({ quota }) => quota === base - ONE.lunch + 3 * ONE.sight)?.deadline).toBe(750);
 });
 

@@ -15,7 +15,7 @@ it('finds what trying every route finds, for each goal up to the first that can 
     for (const goal of goalsInOrder(problem.visits, TERMINAL, world.length)) {
       const recipes = recipesFor(goal, problem);
       const costs = recipes.flatMap((recipe) => allRoutes(problem, recipe)).map(({ cost }) => cost);
-      const found = search.cheapest(recipes);
+      const found = search.cheapest(recipes).best;
       expect(found?.cost ?? Infinity).toBe(costs.reduce((a, b) => Math.min(a, b), Infinity));
       expect(search.any(recipes, Infinity) === null).toBe(found === null);
       if (!found) continue;
@@ -33,6 +33,6 @@ it('takes the farther place where the nearer one would leave too long a wait for
     filler('restaurant', 'lunch', 150, open('11:30~14:00')),
   ];
   const problem = problemIn({ spots: [spot('a', 0)], places, startTime: '09:30' });
-  const route = new Search(problem).cheapest(recipesFor({ ...IDEAL, stops: 3 }, problem));
+  const route = new Search(problem).cheapest(recipesFor({ ...IDEAL, stops: 3 }, problem)).best;
   expect(route?.order.map((at) => problem.visits[at].site)).toEqual(['a', 'far', 'lunch']);
 });
