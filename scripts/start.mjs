@@ -9,7 +9,7 @@ const { values } = parseArgs({
 const appPort = Number(values.port);
 const apiPort = process.env.PORT ?? '8787';
 
-const { result } = concurrently(
+const { commands, result } = concurrently(
   [
     {
       command: values.demo ? 'tsx scripts/demo-backend.ts' : 'tsx server/src/cli/main.ts serve',
@@ -22,6 +22,14 @@ const { result } = concurrently(
   ],
   { raw: true, killOthersOn: ['success', 'failure'] },
 );
+
+// npm passes a signal only to the shell that runs this script, and some shells then end without passing it on.
+const shell = process.ppid;
+const watch = setInterval(() => {
+  if (process.ppid === shell) return;
+  clearInterval(watch);
+  for (const command of commands) command.kill('SIGTERM');
+}, 250).unref();
 
 console.log(`\nOpen http://localhost:${appPort} in a browser. The first load takes about a minute.\n`);
 await result.catch(() => (process.exitCode = 1));

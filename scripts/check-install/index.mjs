@@ -25,4 +25,9 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => p
 process.env.TMPDIR = join(scratch, 'tmp');
 mkdirSync(process.env.TMPDIR);
 
-for (const name of names) await CHECKS[name](process.cwd(), join(scratch, name));
+try {
+  for (const name of names) await CHECKS[name](process.cwd(), join(scratch, name));
+} catch (error) {
+  console.error(error);
+  process.exit(1);
+}
