@@ -19,7 +19,7 @@ describe('kfan plan', () => {
     expect([code, stderr]).toEqual([0, '']);
     expect(stdout).toContain('Hometown Cha-Cha-Cha: a half day in Pohang');
     expect(stdout).toMatch(/^\d\d:\d\d {2}\S.*\n +Restaurant, lunch, 60 min, open 07:07-23:00$/m);
-    expect(stdout).toMatch(/about \d+ min by (walk|bus)/);
+    expect(stdout).toMatch(/about \d+ min (on foot|by bus)/);
   });
 
   test('takes its options as people type them, and prints JSON', async () => {

@@ -1,6 +1,4 @@
 import {
-  addDays,
-  inKorea,
   plannableDates,
   planRequestSchema,
   Refusal,
@@ -13,6 +11,7 @@ import { createCourseService, type CourseService } from '../courses/service';
 import { check } from '../faults';
 import { createLiveData } from '../live';
 import { createLog } from '../log';
+import { dateAsTyped, lengthAsTyped, timeAsTyped } from './as-typed';
 import { choose } from './choose';
 import { timeline } from './timeline';
 import { withDatabase } from './with-database';
@@ -26,18 +25,13 @@ interface Options {
   json?: boolean;
 }
 
-function dateOf(typed: string, now: Date): string {
-  const daysAhead = ['today', 'tomorrow'].indexOf(typed.toLowerCase());
-  return daysAhead < 0 ? typed : addDays(inKorea(now).date, daysAhead);
-}
-
 function requestOf(title: string, options: Options, now: Date): PlanRequest {
   const input = {
     titleId: choose('title', title, searchTitles).id,
     startPlaceId: choose('start place', options.from, searchStartPlaces).id,
-    length: options.length.trim().toLowerCase(),
-    date: dateOf(options.date?.trim() ?? 'tomorrow', now),
-    startTime: options.start?.trim().replace(/^\d:/, '0$&'),
+    length: lengthAsTyped(options.length),
+    date: dateAsTyped(options.date ?? 'tomorrow', now),
+    startTime: options.start && timeAsTyped(options.start),
     seed: options.seed === undefined ? undefined : Number(options.seed),
   };
   const result = check(planRequestSchema, input, 'the request');

@@ -9,6 +9,8 @@ const KINDS: Record<Stop['kind'], string> = {
   cafe: 'Cafe',
 };
 
+const TRAVEL: Record<NonNullable<Stop['travelMode']>, string> = { walk: 'on foot', bus: 'by bus' };
+
 const NOTES: Record<Note, string> = {
   fewStops: 'Too few places nearby are open, so the day has fewer stops.',
   shortDay: 'The day is short so that it ends by 21:00.',
@@ -74,7 +76,7 @@ function stopLines(stop: Stop, date: string): string[] {
     ...(stop.waitMin > 0 ? [`${INDENT}| wait ${stop.waitMin} min`] : []),
     `${stop.arrive}  ${printable(nameOf(stop.names))}`,
     ...details,
-    ...(stop.travelMode ? [`${INDENT}| about ${stop.travelToNextMin} min by ${stop.travelMode}`] : []),
+    ...(stop.travelMode ? [`${INDENT}| about ${stop.travelToNextMin} min ${TRAVEL[stop.travelMode]}`] : []),
   ];
 }
 
