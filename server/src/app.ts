@@ -1,14 +1,12 @@
 import cors from '@fastify/cors';
 import rateLimiter from '@fastify/rate-limit';
-import { Refusal } from '@kfan/core';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import type { z } from 'zod';
 import { createCourseService, type CourseParts } from './courses/service';
-import { check } from './faults';
 import { describeRoutes } from './http/openapi';
 import { limitPer } from './http/rate-limit';
 import { answerClientError, answerError, MAX_JSON_BYTES } from './http/refusals';
 import { RequestLog } from './http/request-log';
+import { schemaController } from './http/schemas';
 import { webRoutes } from './http/web';
 import { courseRoutes } from './routes/courses';
 import { photoRoutes } from './routes/photos';
@@ -22,8 +20,6 @@ const REQUEST_TIMEOUT_MS = 120_000;
 
 export interface AppParts extends CourseParts, Pick<Settings, 'rateLimit' | 'trustProxy' | 'webDir'> {
   log: FastifyBaseLogger;
-  /** Whether the live data or the stored places come from a stand-in. */
-  sample: () => boolean;
 }
 
 function createFastify({ log, trustProxy }: AppParts): FastifyInstance {
@@ -36,23 +32,16 @@ function createFastify({ log, trustProxy }: AppParts): FastifyInstance {
     return503OnClosing: false,
     frameworkErrors: answerError,
     clientErrorHandler: answerClientError,
+    schemaController,
   });
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(answerError);
-  // The compiler checks answers against their schemas. Checking each again as it leaves would slow every plan.
-  app.setSerializerCompiler(() => JSON.stringify);
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'request' }) => (input) => {
-    const result = check(schema, input, httpPart);
-    if ('value' in result) return result;
-    const { field = httpPart, message } = result.fault;
-    return { error: new Refusal({ code: 'invalidRequest', field, message }) };
-  });
   return app;
 }
 
 /** The HTTP API. The caller owns `db` and `live`, and closes them after the app. */
 export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
-  const { db, live, now, sample, rateLimit, webDir } = parts;
+  const { db, live, now, rateLimit, webDir } = parts;
   const app = createFastify(parts);
   const courses = createCourseService(parts);
   const limited = rateLimit > 0;
@@ -71,7 +60,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   await app.register(courseRoutes, { courses });
   await app.register(rateRoutes, { live });
   await app.register(photoRoutes, { photos: createPhotoStore(db), now, limited });
-  await app.register(statusRoutes, { courses, live, sample });
+  await app.register(statusRoutes, { courses, live });
   await app.register(webRoutes, { webDir });
   return app;
 }

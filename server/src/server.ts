@@ -4,9 +4,8 @@ import { buildApp } from './app';
 import { createLiveData } from './live';
 import { createLog } from './log';
 import { dataDirOf, readSettings, type Settings } from './settings';
-import { sourceSettings, type Env } from './sources/settings';
+import type { Env } from './sources/settings';
 import { openDatabase } from './store/database';
-import { holdsSamplePlaces } from './sync/sample-mark';
 
 /** How long requests in flight get to finish before their connections are cut. */
 const CLOSE_GRACE_MS = 5000;
@@ -55,8 +54,7 @@ export async function startServer({
   const log = createLog(settings.logLevel);
   const db = openDatabase(dataDirOf(env));
   const live = createLiveData({ db, env, now, log });
-  const sample = sourceSettings(env).sample ? () => true : holdsSamplePlaces(db);
-  const app = await buildApp({ ...settings, db, live, now, log, sample });
+  const app = await buildApp({ ...settings, db, live, now, log });
 
   async function close(): Promise<void> {
     await drain(app);

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FAN_CREDIT } from '@kfan/core';
 import Database from 'better-sqlite3';
+import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { DATABASE_FILE, openDatabase, type Db } from '../src/store/database';
@@ -54,6 +55,25 @@ describe('places', () => {
     ]);
     const box = { minLat: 35, maxLat: 37, minLng: 128, maxLng: 130 };
     expect([...store.within([box, box])]).toEqual([at('in', 36, 129)]);
+  });
+
+  test('finds exactly the places inside boxes that overlap, edges included', () => {
+    const store = createPlaceStore(openStore());
+    const grid = Array.from({ length: 100 }, (_, n) =>
+      testCafe({ contentId: `${100 + n}`, lat: Math.floor(n / 10), lng: n % 10 }),
+    );
+    store.upsert(grid);
+    const [edge, side] = [fc.nat(8), fc.integer({ min: 1, max: 5 })];
+    const box = fc
+      .tuple(edge, edge, side, side)
+      .map(([minLat, minLng, tall, wide]) => ({ minLat, minLng, maxLat: minLat + tall, maxLng: minLng + wide }));
+    const property = fc.property(fc.array(box, { maxLength: 6 }), (boxes) => {
+      const inside = grid.filter(({ lat, lng }) =>
+        boxes.some((each) => lat >= each.minLat && lat <= each.maxLat && lng >= each.minLng && lng <= each.maxLng),
+      );
+      expect([...store.within(boxes)]).toEqual(inside);
+    });
+    fc.assert(property, { seed: 20270106 });
   });
 });
 

@@ -35,6 +35,8 @@ export interface LiveData {
   forCourse(day: Day): Promise<CourseLiveData>;
   rate(): Promise<RateTable | null>;
   health(): SourceStates;
+  /** Whether the live data or the stored places come from a stand-in. */
+  isSample(): boolean;
   /** Keeps the air tables and the rate fresh, and syncs the places once a day. */
   start(): void;
   /** Ends every call under way. The database can be closed once it resolves. */
@@ -60,6 +62,7 @@ export function createLiveData({ db, env, now, log, waitMs = WAIT_MS }: LiveData
   const bank = createCaller({ db, endpoint: settings.bank, now, signal });
   const dailySync = createDailySync({ db, env, now, signal }, monitor);
   const holdsSample = holdsSamplePlaces(db);
+  const isSample = (): boolean => settings.sample || holdsSample();
   let timer: NodeJS.Timeout | undefined;
 
   function newLookup(): Lookup {
@@ -68,7 +71,7 @@ export function createLiveData({ db, env, now, log, waitMs = WAIT_MS }: LiveData
   }
 
   async function forCourse(day: Day): Promise<CourseLiveData> {
-    const sample = settings.sample || holdsSample();
+    const sample = isSample();
     const title = titleById(day.titleId);
     const start = startPlaceById(day.startPlaceId);
     if (!title || !start) return { ...UNKNOWN_JOURNEY, forecast: null, sample };
@@ -103,6 +106,7 @@ export function createLiveData({ db, env, now, log, waitMs = WAIT_MS }: LiveData
     forCourse,
     rate,
     health: monitor.states,
+    isSample,
     start() {
       if (timer || (settings.gateway.key === null && settings.bank.key === null)) return;
       timer = setInterval(tick, TICK_MS).unref();

@@ -3,6 +3,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { CourseService } from '../courses/service';
 import { REFUSALS } from '../http/openapi';
+import { takeTurns } from '../http/take-turns';
 
 const swapQuerySchema = swapRequestSchema.extend({
   exclude: z
@@ -14,6 +15,8 @@ const swapQuerySchema = swapRequestSchema.extend({
 });
 
 export const courseRoutes: FastifyPluginAsyncZod<{ courses: CourseService }> = async (app, { courses }) => {
+  app.addHook('preHandler', takeTurns());
+
   app.post(
     '/plan',
     {

@@ -14,14 +14,18 @@ const healthSchema = z.object({
 interface Parts {
   courses: CourseService;
   live: LiveData;
-  sample: () => boolean;
 }
 
-export const statusRoutes: FastifyPluginAsyncZod<Parts> = async (app, { courses, live, sample }) => {
+export const statusRoutes: FastifyPluginAsyncZod<Parts> = async (app, { courses, live }) => {
   app.get(
     '/health',
     { schema: { operationId: 'health', summary: "Each source's state", response: { 200: healthSchema, ...REFUSALS } } },
-    async () => ({ status: 'ok' as const, places: courses.storedPlaces(), sample: sample(), sources: live.health() }),
+    async () => ({
+      status: 'ok' as const,
+      places: courses.storedPlaces(),
+      sample: live.isSample(),
+      sources: live.health(),
+    }),
   );
 
   app.get('/openapi.json', { schema: { operationId: 'openapi', summary: 'This contract' } }, async () => app.swagger());

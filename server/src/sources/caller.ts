@@ -1,7 +1,6 @@
 import type { Database } from 'better-sqlite3';
 import pLimit, { type LimitFunction } from 'p-limit';
 import pRetry from 'p-retry';
-import { request } from 'undici';
 import { createBudget, type Quota } from './budget';
 import { SourceFailure } from './failure';
 import type { Endpoint } from './settings';
@@ -39,6 +38,8 @@ export interface CallerOptions {
 }
 
 async function get(url: URL, headers: Record<string, string>, signal: AbortSignal): Promise<Reply> {
+  // Loaded on first use: it is slow to start, and a server with no keys never needs it.
+  const { request } = await import('undici');
   const timeout = AbortSignal.timeout(TIMEOUT_MS);
   try {
     const reply = await request(url, {

@@ -1,10 +1,9 @@
-import type { Place, reachBoxes } from '@kfan/core';
+import type { Place } from '@kfan/core';
+import { withoutOverlap, type Box } from './boxes';
 import type { Db } from './database';
 
 /** A withdrawn place is one that the tourism service no longer lists. It is kept, but never offered. */
 export type StoredPlace = Place & { withdrawn?: boolean };
-
-type Boxes = ReturnType<typeof reachBoxes>;
 
 export interface PlaceStore {
   /** Adds or replaces places by content id: all of them, or none if anything throws. Returns how many changed. */
@@ -13,7 +12,7 @@ export interface PlaceStore {
   /** Every place, withdrawn ones too, by content id. */
   all(): Iterable<StoredPlace>;
   /** The places on offer inside any of the boxes, each once, by content id. */
-  within(boxes: Boxes): Iterable<Place>;
+  within(boxes: Box[]): Iterable<Place>;
   /** How many places are on offer. */
   count(): number;
   /** Moves whenever any process changes a place. */
@@ -91,7 +90,7 @@ export function createPlaceStore(db: Db): PlaceStore {
       return row && toPlace(row);
     },
     all: () => toPlaces(() => all.iterate()),
-    within: (boxes) => toPlaces(() => within.iterate(JSON.stringify(boxes))),
+    within: (boxes) => toPlaces(() => within.iterate(JSON.stringify(withoutOverlap(boxes)))),
     count: () => count.get() as number,
     revision: () => revision.get() as number,
   };

@@ -16,21 +16,26 @@ function nameKey(korean: string): string {
 
 /** The foreign name of each place that has one. Ids differ by language, so a Korean name or a photo links them. */
 export function matchNames(places: Iterable<Place>, listings: Listing[]): Map<string, string> {
-  const byClue = new Map<string, Place[]>();
+  const foreign = listings.flatMap(({ title, point, photo }) => {
+    const [, name = title, korean = ''] = TITLE.exec(title) ?? [];
+    if (!point || !name || /[가-힣]/.test(name)) return [];
+    return { name, point, nameClue: nameKey(korean), photoClue: photo?.url ?? '' };
+  });
+  if (foreign.length === 0) return new Map();
+
+  // Only the places that a listing points to are kept, so that memory does not grow with the store.
+  const byClue = new Map(foreign.flatMap((each) => [each.nameClue, each.photoClue]).map((c) => [c, [] as Place[]]));
   for (const place of places) {
-    for (const clue of [nameKey(place.name), ...place.photos.slice(0, 1).map((photo) => photo.url)]) {
-      byClue.set(clue, [...(byClue.get(clue) ?? []), place]);
-    }
+    byClue.get(nameKey(place.name))?.push(place);
+    if (place.photos[0]) byClue.get(place.photos[0].url)?.push(place);
   }
 
   const matches = new Map<string, { name: string; rank: number }>();
-  for (const { title, point, photo } of listings) {
-    const [, name = title, korean = ''] = TITLE.exec(title) ?? [];
-    if (!point || !name || /[가-힣]/.test(name)) continue;
+  for (const { name, point, nameClue, photoClue } of foreign) {
     const nearby = (clue: string): Place[] =>
       (byClue.get(clue) ?? []).filter((place) => distanceM(place, point) <= SAME_PLACE_M);
-    const named = nearby(nameKey(korean)).sort((a, b) => distanceM(a, point) - distanceM(b, point));
-    const pictured = nearby(photo?.url ?? '');
+    const named = nearby(nameClue).sort((a, b) => distanceM(a, point) - distanceM(b, point));
+    const pictured = nearby(photoClue);
     // A photo that two places share tells neither apart, and a name outranks a photo.
     const place = named[0] ?? (pictured.length === 1 ? pictured[0] : undefined);
     if (!place) continue;

@@ -43,7 +43,7 @@ export async function testApp({ dataDir = scratchDir(), live: overrides, ...opti
   const log = createLog('info', { write: (line) => void lines.push(line) });
   const now = () => NOW;
   const live = { ...createLiveData({ db, env: {}, now, log }), ...overrides };
-  const defaults = { sample: () => false, rateLimit: 0, trustProxy: [], webDir: undefined };
+  const defaults = { rateLimit: 0, trustProxy: [], webDir: undefined };
   const app = await buildApp({ db, live, now, log, ...defaults, ...options });
   onTestFinished(async () => {
     await app.close();
