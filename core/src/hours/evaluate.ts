@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY } from '../time';
 import { type Day, isWeekend } from './calendar';
-import { type DaySet, HOLIDAYS, NO, type Truth, WORKING_DAYS, YES } from './day-set';
+import { DAYS_OFF, type DaySet, HOLIDAYS, NO, type Truth, WORKING_DAYS, YES } from './day-set';
 import type { Block, Limit, Schedule, Scope, Span } from './schedule';
 import type { Moment } from './token';
 
@@ -12,6 +12,9 @@ const SUNSET_SPREAD = 70;
 
 /** Of several last orders in one span, those this much before the latest are lunch's, on a day with no break. */
 const MEAL_GAP = 180;
+
+/** In days: more than any season that a text can name. */
+const VAGUE_SEASON = 400;
 
 interface Fit {
   truth: Truth;
@@ -32,7 +35,9 @@ function inForce<Rule extends { scope: Scope }>(rules: Rule[], day: Day): { rule
   const fits = rules
     .map((rule) => {
       const [season, days] = [fitOf(rule.scope.season, day), fitOf(rule.scope.days, day)];
-      return { rule, truth: Math.min(season.truth, days.truth), season: season.size, days: days.size };
+      // A season that only may hold is wider than any that surely does, but narrower than the whole year.
+      const seasonSize = season.truth === YES ? season.size : VAGUE_SEASON;
+      return { rule, truth: Math.min(season.truth, days.truth), season: seasonSize, days: days.size };
     })
     .filter((fit) => fit.truth > NO);
   return fits.filter(
@@ -75,15 +80,15 @@ function withoutBreak(spans: Span[], start: number, end: number): Span[] {
 }
 
 /** A last entry before opening is after midnight, or an afternoon's `5시`. */
-function placeIn(span: Span, clock: number): number {
+function placeIn(span: Span, clock: number, closing: number): number {
   if (clock >= span.from) return clock;
-  const isAfternoon = span.to <= MINUTES_PER_DAY && clock >= 60 && clock < 9 * 60;
+  const isAfternoon = closing <= MINUTES_PER_DAY && clock >= 60 && clock < 9 * 60;
   return clock + (isAfternoon ? MINUTES_PER_DAY / 2 : MINUTES_PER_DAY);
 }
 
-function withLastEntry(span: Span, times: number[], isLast: boolean): Span {
+function withLastEntry(span: Span, times: number[], closing: number): Span {
   const inside = times
-    .map((time) => (time < 0 ? (isLast ? span.to + time : Infinity) : placeIn(span, time)))
+    .map((time) => (time < 0 ? (span.to === closing ? closing + time : Infinity) : placeIn(span, time, closing)))
     .filter((time) => time > span.from && time <= span.to);
   const latest = Math.max(...inside);
   const lastEntry = Math.min(...inside.filter((time) => time > latest - MEAL_GAP));
@@ -103,6 +108,9 @@ function spansOf(block: Block, day: Day): Span[] {
       block.limits.filter((limit) => limit.kind === kind),
       day,
     );
+  for (const { rule } of limits('opening')) {
+    spans = merged(spans.map(({ from, to }) => ({ from: Math.max(from, ...rule.times), to })));
+  }
   const last = spans[spans.length - 1];
   for (const { rule, truth } of limits('closing')) {
     const [closing = 0] = rule.times;
@@ -120,7 +128,8 @@ function spansOf(block: Block, day: Day): Span[] {
   const times = limits('entry').flatMap(({ rule }) =>
     rule.times.map((time) => (time < 0 ? time : time + Math.min(0, extension))),
   );
-  return spans.map((span, i) => withLastEntry(span, times, i === spans.length - 1));
+  const closing = spans.at(-1)?.to ?? 0;
+  return spans.map((span) => withLastEntry(span, times, closing));
 }
 
 function intersect(these: Span[], those: Span[]): Span[] {
@@ -151,17 +160,17 @@ function holidayOn(blocks: Block[], day: Day): Span[] | null {
 /** `평일 10:00~20:00 / 공휴일 10:00~19:00`: with no other days named, the holidays take in the weekend. */
 function namesOnlyHolidaysOff(blocks: Block[]): boolean {
   const named = new Set(blocks.flatMap(({ scope }) => scope.days));
-  return named.size === 2 && named.has(WORKING_DAYS) && named.has(HOLIDAYS);
+  return named.size === 2 && named.has(WORKING_DAYS) && (named.has(HOLIDAYS) || named.has(DAYS_OFF));
 }
 
 /** A facility's spans: none on a day that its hours leave out, and null if it is unsure whether they do. */
 function facilityOn(blocks: Block[], day: Day): Span[] | null {
+  if (!day.holiday && isWeekend(day.weekday) && namesOnlyHolidaysOff(blocks)) {
+    return facilityOn(blocks, { ...day, holiday: true });
+  }
   const holding = inForce(blocks, day);
   const [first] = holding;
-  if (!first)
-    return !day.holiday && namesOnlyHolidaysOff(blocks) && isWeekend(day.weekday)
-      ? facilityOn(blocks, { ...day, holiday: true })
-      : [];
+  if (!first) return [];
   // A vague season that stands beside other seasons takes the months that they leave.
   const fillsYear = blocks.length > 1 && blocks.every(({ scope }) => scope.season.length > 0);
   if (holding.length === 1) {

@@ -1,28 +1,15 @@
+import { SIDELINE } from './part-names';
 import { isOvernightStay } from './ranges';
 import type { Block, Schedule } from './schedule';
-import { LODGING, STAY } from './statements';
-import type { Token } from './token';
-
-// Names arrive without their filler syllables, so 물놀이장 is 물놀장 and 프로그램 is 프그램.
-
-/** What a place runs on the side: shops, offices, pitches, programmes, halls for hire and a library's lesser rooms. */
-const SIDELINE =
-  /매점|판매|[샵숍]|포장|배달|브런치|사무|업무|상담|[구골]프?장|물놀|체험|프그램|해설|공연장|대관|주차|화장실|어린(?:자료|실|공간)|열람실|학습실|shop|parking|office|program/;
-/** A building, a room or a ground by name. A bare 전관, 매장 or 시설 is the whole place. */
-const PREMISES = /^(?!전체|모든|전시설).+(?:.[관원실터]|[^개폐]장|시설|hall|museum)$/;
-
-/** The parts of a place that a clause names. */
-export const partsNamed = (tokens: Token[]): string[] =>
-  tokens.flatMap((token) =>
-    token.kind === 'word' && (SIDELINE.test(token.text) || PREMISES.test(token.text)) ? token.text : [],
-  );
+import { LISTED, LODGING, STAY } from './statements';
 
 const isLodging = (facility: string): boolean => facility === STAY || facility.includes(LODGING);
 
 /** The place itself comes first, then its named parts, then its sidelines, and last a night's stay. */
 function rankOf({ facility }: Block): number {
   if (isLodging(facility)) return 3;
-  return SIDELINE.test(facility) ? 2 : Number(facility !== '');
+  const [firstListed = ''] = facility.split(LISTED);
+  return SIDELINE.test(firstListed) ? 2 : Number(facility !== '');
 }
 
 /** The main facility is the first of the highest rank. */

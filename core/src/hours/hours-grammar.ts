@@ -1,7 +1,7 @@
 import { type DaySet, perhaps } from './day-set';
 import { byFacility, nightStayOf } from './facilities';
 import { attachLimits, type Layout, type WrittenLimit } from './limit-reach';
-import { ALL_DAY, couldBeBreak, isOvernightStay, minutesOf, overlaps } from './ranges';
+import { ALL_DAY, closingOf, couldBeBreak, isOvernightStay, minutesOf, overlaps } from './ranges';
 import type { Limit, Schedule } from './schedule';
 import { daysOf, facilityOf, hasDays, type Heading, isNamed, scopeOf, STAY, type Statement } from './statements';
 import type { Range } from './token';
@@ -15,6 +15,8 @@ interface Reading extends Layout {
   headings: OpenHeading[];
   /** The limit that the previous statement made, which a bare list of times continues. */
   previous: WrittenLimit | null;
+  /** The previous statement was a start time of some named part, which a bare list of times continues. */
+  listsPart: boolean;
   /** The text gives its hours as entry times, so these open blocks and are no limits. */
   opensByEntry: boolean;
   namesStay: boolean;
@@ -31,6 +33,7 @@ function above(headings: OpenHeading[], ...axes: Heading['axis'][]): OpenHeading
 /** A new heading replaces the one on its axis, with all below that. */
 function nest(open: OpenHeading[], { headings, sections, inBrackets }: Statement): OpenHeading[] {
   if (headings.length === 0) return open;
+  if (headings[0]?.axis === 'facility' && headings[0].name === '') open = [];
   const last = open.at(-1);
   const kept = last && !last.isSection && last.axis !== 'facility' && !inBrackets ? open.slice(0, -1) : open;
   return [
@@ -39,9 +42,12 @@ function nest(open: OpenHeading[], { headings, sections, inBrackets }: Statement
   ];
 }
 
+const isNight = ({ headings }: Statement): boolean => facilityOf(headings) === '야간';
+const namesPart = (statement: Statement): boolean => isNamed(statement) && !(isNight(statement) && hasDays(statement));
+
 function addOpening(reading: Reading, statement: Statement, range: Range): void {
   const last = reading.blocks.at(-1);
-  const isNightShift = facilityOf(statement.headings) === '야간' && !hasDays(statement) && last !== undefined;
+  const isNightShift = isNight(statement) && !hasDays(statement) && last !== undefined;
   const headings = isNightShift ? reading.headings : nest(reading.headings, statement);
   const name = facilityOf(headings);
   // With days and no name, it is one long night among a kitchen's shorter ones.
@@ -85,18 +91,23 @@ function readRange(reading: Reading, statement: Statement, range: Range, role: T
   if (!block && role === 'entry') reading.opensByEntry = true;
   const isEntry =
     role === 'entry' && !reading.opensByEntry && !isNamed(statement) && (statement.role !== null || hasDays(statement));
-  if (isBreak) addLimit(reading, statement, 'break', { breaks: [range] });
-  else if (isEntry) addLimit(reading, statement, 'entry', { times: [minutesOf(range)[1]] });
+  // `금, 토 야간개장 18:00~21:00` goes on from the day's hours.
+  const [from, to] = minutesOf(range);
+  const runsOn = block && isNight(statement) && hasDays(statement) && reading.blocks.every((b) => closingOf(b) >= from);
+  if (runsOn) addLimit(reading, statement, 'closing', { times: [to] });
+  else if (isBreak) addLimit(reading, statement, 'break', { breaks: [range] });
+  else if (isEntry) addLimit(reading, statement, 'entry', { times: [to] });
   else addOpening(reading, statement, range);
 }
 
 function readClock(reading: Reading, statement: Statement, at: number, role: TimeRole): void {
   if (role === 'break') reading.garbled ||= statement.role === 'break' && !statement.inNote;
   else if (role === 'entry') addLimit(reading, statement, 'entry', { times: [at] });
-  else if (isNamed(statement)) return;
+  else if (reading.listsPart) return;
   else if (!hasDays(statement)) {
     if (role === 'until') addLimit(reading, statement, 'entry', { times: [at] });
-  } else if (role === 'until' || (statement.inBrackets && at >= 15 * 60)) {
+  } else if (role === 'from') addLimit(reading, statement, 'opening', { times: [at] });
+  else if (role === 'until' || (statement.inBrackets && at >= 15 * 60)) {
     addLimit(reading, statement, 'closing', { times: [at] });
   } else reading.closed.push(...daysOf(statement).map(perhaps));
 }
@@ -114,6 +125,8 @@ function read(reading: Reading, written: Statement): void {
   const { previous } = reading;
   reading.previous = null;
   const role = roleOf(written, previous);
+  const followsPart = reading.listsPart;
+  reading.listsPart = value.kind === 'clock' && role !== 'entry' && (namesPart(written) || (followsPart && !role));
   // `마지막 주문(평일) 14:40, 19:20`: a later time in a list keeps the days of the first.
   const continuesList = previous && role === 'entry' && !written.role && value.kind === 'clock' && !hasDays(written);
   const statement = continuesList ? { ...written, headings: previous.statement.headings } : written;
@@ -135,8 +148,15 @@ function read(reading: Reading, written: Statement): void {
       reading.garbled = true;
       return;
     default:
-      return readDenial(reading, statement, previous?.limit.kind === 'break');
+      if (!followsPart) readDenial(reading, statement, previous?.limit.kind === 'break');
   }
+}
+
+/** `없음 (육상장 05:00~22:00)`: a place that says it has no hours, and then gives a part's, is always open. */
+function withNoSetHours(statements: Statement[]): Statement[] {
+  const [first, second] = statements;
+  if (first?.value.kind !== 'none' || first.role || hasDays(first) || !second || !isNamed(second)) return statements;
+  return [{ ...first, value: { kind: 'always' } }, ...statements.slice(1)];
 }
 
 export function parseHours(statements: Statement[]): Schedule {
@@ -146,12 +166,13 @@ export function parseHours(statements: Statement[]): Schedule {
     headings: [],
     limits: [],
     previous: null,
+    listsPart: false,
     opensByEntry: false,
     namesStay: false,
     closed: [],
     garbled: false,
   };
-  for (const statement of statements) read(reading, statement);
+  for (const statement of withNoSetHours(statements)) read(reading, statement);
   attachLimits(reading);
   const { main, others } = byFacility(reading.garbled ? [] : reading.blocks);
   return { main, others, nightStay: nightStayOf(main, reading.namesStay), closed: reading.closed };

@@ -42,23 +42,27 @@ function impliesRestDays(blocks: Block[], tokens: Token[]): boolean {
   return blocks.length > 0 && !PLAIN_WEEK.map(dayOf).every(listed);
 }
 
+const isAlwaysOpen = ({ main }: Schedule): boolean => main.some(({ ranges }) => ranges.includes(ALL_DAY));
+
 const readHours = memoise(CACHED_TEXTS, (text: string): Schedule & Pick<RestDays, 'stated'> => {
   const tokens = separateRestDays(tokensOf(text));
   const rest = parseRestDays(tokens.rest);
   const schedule = parseHours(splitStatements(inReadingOrder(joinStays(tokens.hours))));
+  // `공원 상시 개방 / 전시관 09:00~18:00 (월요일 휴관)`: grounds with no gate do not rest with their parts.
+  const restsInPart = isAlwaysOpen(schedule) && (schedule.others.length > 0 || rest.parts.length > 0);
   return {
     ...schedule,
-    closed: [...rest.closed, ...schedule.closed],
+    closed: restsInPart ? schedule.closed : [...rest.closed, ...schedule.closed],
     stated: rest.stated || impliesRestDays([...schedule.main, ...schedule.others], tokens.hours),
   };
 });
 
 /** `연중무휴 (물놀이장 월요일 휴무)`: a part's rest days leave open a place that never closes, unless it is the main part. */
-function restsOnlyInPart({ parts, neverCloses }: RestDays, { main }: Schedule): boolean {
+function restsOnlyInPart({ parts, neverCloses }: RestDays, schedule: Schedule): boolean {
   if (parts.length === 0) return false;
-  const name = main[0]?.facility;
+  const name = schedule.main[0]?.facility;
   const isMain = !!name && parts.some((part) => part.includes(name) || name.includes(part));
-  return !isMain && (neverCloses || main.some(({ ranges }) => ranges.includes(ALL_DAY)));
+  return !isMain && (neverCloses || isAlwaysOpen(schedule));
 }
 
 /** The open spans of a date in minutes from its midnight: none on a closed day, and null when the text is not sure. */

@@ -1,6 +1,6 @@
 import { type Day, dayAfter, dayBefore, isWeekend } from './calendar';
 import { type DaySet, HOLIDAYS, MAYBE, NO, recurs, type Truth, truthOf, within, without, YES } from './day-set';
-import { has, setsOf, type Token } from './token';
+import { has, isA, setsOf, type Token } from './token';
 
 const fellOnHoliday = (rest: DaySet, day: Day): Truth => Math.min(rest.covers(day), truthOf(day.holiday));
 
@@ -27,13 +27,20 @@ function movedBeside(rest: DaySet, day: Day, target: DaySet): Truth {
 
 const isHoliday = (set: DaySet): boolean => set.form === 'holiday' || set.form === 'afterHoliday';
 
+/** Where the condition stands: at an "if", or where `공휴일은 개관하고 다음날 휴관` leaves it unsaid. */
+function conditionIn(tokens: Token[]): number {
+  const said = tokens.findIndex((token) => token.kind === 'if');
+  if (said >= 0 || !has(tokens, 'nextDay', 'nextWorkingDay')) return said;
+  return tokens.findIndex((token, i) => token.kind === 'open' && isA(tokens[i - 1], 'when'));
+}
+
 export function isHolidayRule(tokens: Token[]): boolean {
-  return has(tokens, 'if') && setsOf(tokens).some(isHoliday);
+  return conditionIn(tokens) >= 0 && setsOf(tokens).some(isHoliday);
 }
 
 /** `월요일이 공휴일인 경우 그 다음날`: what becomes of the regular rest days on a holiday. */
 export function applyHolidayRule(closed: DaySet[], tokens: Token[]): DaySet[] {
-  const condition = tokens.findIndex((token) => token.kind === 'if');
+  const condition = conditionIn(tokens);
   const [before, after] = [setsOf(tokens.slice(0, condition)), setsOf(tokens.slice(condition))];
   // Korean puts the condition before its "if", and English after it.
   const [premise, outcome] = before.some(isHoliday) ? [before, after] : [after, before];

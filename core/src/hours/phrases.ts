@@ -1,7 +1,28 @@
-import { festivalDays, type FestivalPart, HOLIDAYS, inWeeks, perhaps, WORKING_DAYS } from './day-set';
-import { isA, type Token } from './token';
+import {
+  EVERY_DAY,
+  festivalDays,
+  type FestivalPart,
+  HOLIDAYS,
+  inWeeks,
+  perhaps,
+  without,
+  WORKING_DAYS,
+} from './day-set';
+import { isA, setsOf, type Token } from './token';
 
 type FestivalToken = Extract<Token, { kind: 'festival' }>;
+
+/** `월요일(1, 3주)` becomes `1, 3주 월요일`. */
+function putWeeksFirst(tokens: Token[]): Token[] {
+  const ordered = [...tokens];
+  tokens.forEach((token, i) => {
+    if (token.kind !== 'when' || !isA(tokens[i + 1], '(') || !isA(tokens[i + 2], 'weeks')) return;
+    let end = i + 2;
+    while (isA(tokens[end], 'weeks', 'list', 'slash')) end++;
+    if (isA(tokens[end], ')')) ordered.splice(i, end - i, ...tokens.slice(i + 2, end), token, { kind: '(' });
+  });
+  return ordered;
+}
 
 /** `둘째, 넷째 주 월요일`: weeks of the month narrow the weekdays that follow them. */
 function joinWeeks(tokens: Token[]): Token[] {
@@ -60,6 +81,8 @@ const isNamedSeason = (token: Token | undefined): boolean => token?.kind === 'wh
 const isMonths = (token: Token | undefined): boolean =>
   token?.kind === 'when' && token.set.axis === 'season' && !isNamedSeason(token);
 
+const isDays = (token: Token | undefined): boolean => token?.kind === 'when' && token.set.axis === 'days';
+
 const isWorkingWeek = (token: Token | undefined): boolean =>
   token?.kind === 'when' && token.set.form === 'weekly' && token.set.size >= 4 * 52;
 
@@ -69,14 +92,25 @@ function dropGlossedNames(tokens: Token[]): Token[] {
     let next = i + 1;
     while (isA(tokens[next], 'list') && isNamedSeason(tokens[next + 1])) next += 2;
     const gloss = tokens[isA(tokens[next], '(', ']') ? next + 1 : next];
-    if (isNamedSeason(token)) return !isMonths(gloss) && !(isA(tokens[i - 1], '(') && isMonths(tokens[i - 2]));
+    if (isNamedSeason(token)) return !isMonths(gloss) && !isMonths(tokens[isA(tokens[i - 1], '(') ? i - 2 : i - 1]);
     if (token.kind === 'when' && token.set === WORKING_DAYS && isWorkingWeek(tokens[i + 1])) return false;
     const isWeekly = (other: Token | undefined): boolean => other?.kind === 'when' && other.set.form === 'weekly';
     return !(isWeekly(token) && isWeekly(gloss) && endOfBracketedDays(tokens, i + 1) > 0);
   });
 }
 
+/** `주말, 공휴일만 운영` becomes its other days and `휴무`, unless it speaks of a part, a break or the time before it. */
+function closeOtherDays(tokens: Token[]): Token[] {
+  const only = tokens.findIndex((token, i) => token.kind === 'only' && isA(tokens[i + 1], 'open'));
+  let start = only;
+  while (isA(tokens[start - 1], 'list') || isDays(tokens[start - 1])) start--;
+  const days = setsOf(tokens.slice(start, only));
+  if (only < 0 || days.length === 0 || isA(tokens[start - 1], 'word', 'break', 'range', '(')) return tokens;
+  const others: Token = { kind: 'when', set: without(days, EVERY_DAY) };
+  return [...tokens.slice(0, start), others, { kind: 'closed' }, ...tokens.slice(only + 2)];
+}
+
 /** Turns every way of naming days into `when` tokens. */
 export function joinDayPhrases(tokens: Token[]): Token[] {
-  return dropGlossedNames(joinFestivals(joinWeeks(tokens)));
+  return closeOtherDays(dropGlossedNames(joinFestivals(joinWeeks(putWeeksFirst(tokens)))));
 }

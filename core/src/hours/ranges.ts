@@ -10,6 +10,8 @@ export const minutesOf = ({ from, to }: Range): [number, number] => [
   typeof to === 'number' ? to : 1080,
 ];
 
+export const closingOf = (block: Block): number => Math.max(...block.ranges.map((range) => minutesOf(range)[1]));
+
 export function overlaps(a: Range, b: Range): boolean {
   const [[aFrom, aTo], [bFrom, bTo]] = [minutesOf(a), minutesOf(b)];
   return aFrom < bTo && bFrom < aTo;

@@ -1,5 +1,7 @@
+import { EVERY_DAY, recurs, without } from './day-set';
 import { isHolidayRule } from './moved-rest-days';
-import { has, isA, type Token } from './token';
+import { SIDELINE } from './part-names';
+import { has, isA, setsOf, type Token } from './token';
 
 const isTime = (token: Token | undefined): boolean =>
   isA(token, 'range', 'clock', 'always', 'beforeClosing', 'extension');
@@ -7,10 +9,33 @@ const isTime = (token: Token | undefined): boolean =>
 /** How many tokens at the start of a run without times speak of rest days. Days that lead to times do not. */
 function restLength(run: Token[], leadsToTime: boolean): number {
   if (isHolidayRule(run) && !leadsToTime) return run.length;
-  if (has(run, 'suspended') && !leadsToTime) return run.length;
+  const shutsPartOfDay = run.some((token, i) => token.kind === 'partOfDay' && isA(run[i - 1], 'when'));
+  if ((shutsPartOfDay || has(run, 'suspended')) && !leadsToTime) return run.length;
   const end = leadsToTime ? run.map(({ kind }) => kind).lastIndexOf('closed') + 1 : run.length;
   const words = run.slice(0, end);
-  return has(words, 'closed') && has(words, 'when') && !has(words, 'break', 'sometimes') ? end : 0;
+  const isWarning = has(words, 'sometimes') && !setsOf(words).some(recurs);
+  return has(words, 'closed') && has(words, 'when') && !has(words, 'break') && !isWarning ? end : 0;
+}
+
+/** `(사무국은 토요일 휴무)` closes only a sideline. */
+const closesSideline = (run: Token[]): boolean => run[0]?.kind === 'word' && SIDELINE.test(run[0].text);
+
+/** `※ 4월 1일~11월 30일까지 개관`, with no times: the months outside it are closed. */
+function outOfSeason(run: Token[]): Token[] {
+  const seasons = setsOf(run);
+  const isDated = seasons.length > 0 && seasons.every(({ axis, form }) => axis === 'season' && form === 'yearly');
+  const words = run.filter((token) => !isA(token, 'when', 'list', 'until'));
+  return isDated && words.length === 1 && isA(words[0], 'open')
+    ? [{ kind: 'when', set: { ...without(seasons, EVERY_DAY), form: 'yearly' } }, { kind: 'line' }]
+    : [];
+}
+
+/** `화요일 제외 09:00~18:00`, `Open 24 hr (except Sundays)`: days left out of a text's only hours are rest days. */
+function closeExcepted(tokens: Token[]): Token[] {
+  const at = tokens.findIndex((token) => isA(token, 'except', 'excluding'));
+  if (at < 0 || tokens.filter(isTime).length !== 1 || has(tokens, 'word', 'closed', 'break')) return tokens;
+  const beside = isA(tokens[at - 1], 'when') ? has(tokens.slice(at), 'range', 'always') : isA(tokens[at + 1], 'when');
+  return beside ? tokens.map((token, i) => (i === at ? { kind: 'closed' } : token)) : tokens;
 }
 
 /** Parts the hours from the rest days written among them: `화~일 10:00~17:00 (월요일 휴관)`. */
@@ -18,10 +43,13 @@ export function separateRestDays(tokens: Token[]): { hours: Token[]; rest: Token
   const hours: Token[] = [];
   const rest: Token[] = [];
   let run: Token[] = [];
-  for (const token of [...tokens, { kind: 'line' } as const]) {
+  const lastTime = tokens.map(isTime).lastIndexOf(true);
+  for (const [i, token] of [...closeExcepted(tokens), { kind: 'line' } as const].entries()) {
     if (isTime(token) || isA(token, 'line', 'note', '(', ')', '[')) {
       const length = restLength(run, isTime(token));
-      if (length > 0) rest.push(...run.slice(0, length), { kind: 'line' });
+      const opening: Token[] = isHolidayRule(run) ? [{ kind: 'note' }] : [];
+      if (length > 0 && !closesSideline(run)) rest.push(...opening, ...run.slice(0, length), { kind: 'line' });
+      if (i > lastTime && !isA(tokens[0], 'always')) rest.push(...outOfSeason(run));
       hours.push(...run.slice(length), token);
       run = [];
     } else run.push(token);

@@ -9,7 +9,7 @@ export interface Scope {
 
 /** Something that alters a block's hours. With no values, it lifts a wider limit: "no break at weekends". */
 export interface Limit {
-  kind: 'break' | 'entry' | 'closing' | 'extension';
+  kind: 'break' | 'entry' | 'opening' | 'closing' | 'extension';
   scope: Scope;
   breaks: Range[];
   /** Clock times, or minutes from closing: negative for an entry before it, and of either sign for an extension. */

@@ -1,8 +1,9 @@
 import type { DaySet } from './day-set';
+import { partsNamed } from './part-names';
 import type { Scope } from './schedule';
 import { isA, type Token } from './token';
 
-export type Role = 'break' | 'lunch' | 'entry' | 'until';
+export type Role = 'break' | 'lunch' | 'entry' | 'from' | 'until';
 
 /** A facility's name, or days, that stand before times. */
 export type Heading = { axis: 'facility'; name: string } | { axis: DaySet['axis']; sets: DaySet[] };
@@ -20,6 +21,8 @@ export interface Statement {
 
 /** Stands in a facility's name for any word that means lodging. */
 export const LODGING = 'lodging';
+/** Parts the names of facilities that share their times. */
+export const LISTED = '/';
 /** The facility of every night's stay, whatever it is called. */
 export const STAY = 'stay';
 
@@ -36,16 +39,22 @@ export const hasDays = (statement: Statement): boolean =>
 export const isNamed = (statement: Statement): boolean => facilityOf(statement.headings) !== '';
 export const daysOf = ({ headings }: Statement): DaySet[] => Object.values(scopeOf(headings)).flat();
 
-function addHeading(headings: Heading[], token: Token): void {
+/** `금, 토, 성수기`: a vague season in a list of days is one more alternative, and does not narrow them. */
+const areAlternatives = (sets: DaySet[]): boolean =>
+  sets.every(({ axis, form }) => axis === 'days' || form === 'namedSeason');
+
+function addHeading(headings: Heading[], token: Token, isListed: boolean): void {
   const last = headings[headings.length - 1];
   if (token.kind === 'when') {
     if (last?.axis === token.set.axis) last.sets.push(token.set);
-    else headings.push({ axis: token.set.axis, sets: [token.set] });
+    else if (last && last.axis !== 'facility' && isListed && areAlternatives([...last.sets, token.set])) {
+      headings[headings.length - 1] = { axis: 'days', sets: [...last.sets, token.set] };
+    } else headings.push({ axis: token.set.axis, sets: [token.set] });
     return;
   }
   const name = token.kind === 'word' ? token.text : LODGING;
-  if (last?.axis === 'facility') last.name += name;
-  else headings.push({ axis: 'facility', name });
+  if (last?.axis !== 'facility') headings.push({ axis: 'facility', name });
+  else last.name += isListed ? LISTED + name : name;
 }
 
 /** What has been said since the last time. */
@@ -65,11 +74,12 @@ export function splitStatements(tokens: Token[]): Statement[] {
       case 'when':
       case 'word':
       case 'lodging':
-        addHeading(pending.headings, token);
+        addHeading(pending.headings, token, isA(tokens[i - 1], 'list', 'slash'));
         break;
       case 'break':
       case 'lunch':
       case 'entry':
+      case 'from':
         pending.role = token.kind;
         break;
       case 'until':
@@ -96,10 +106,14 @@ export function splitStatements(tokens: Token[]): Statement[] {
       case ']':
         // `[일일개장]` names no facility, and so returns to the place as a whole.
         if (pending.headings.length === 0 && !pending.role) pending.headings.push({ axis: 'facility', name: '' });
+        // `[준비시간]` is a section of its own, and so speaks of all the hours before it.
+        inNote = pending.headings.length === 0 && pending.role === 'break';
         pending.sections = pending.headings.length;
         break;
       case 'line':
-        if (inNote && tokens[i - 1]?.kind === 'word') pending = nothing();
+        // A note's words are a remark, unless they name a part of the place and so make the mark a bullet.
+        if (inNote && isA(tokens[i - 1], 'word') && partsNamed(tokens.slice(i - 1, i)).length === 0)
+          pending = nothing();
         else pending.sections = pending.headings.length;
         break;
       case 'range':

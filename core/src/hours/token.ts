@@ -16,6 +16,7 @@ export type Keyword =
   | 'break'
   | 'lunch'
   | 'entry'
+  | 'from'
   | 'until'
   | 'lodging'
   | 'checkIn'
@@ -33,6 +34,8 @@ export type Keyword =
   | 'sometimes'
   | 'partOfDay'
   | 'garbled'
+  | 'only'
+  | 'houseRule'
   | 'varies'
   | 'weekly';
 

@@ -34,10 +34,11 @@ function readWeekdays(text: string): Token[] {
 const ORDINALS = ['첫|first', '둘|두|second', '셋|세|third', '넷|네|fourth', '다섯|fifth'].map(
   (word) => new RegExp(word),
 );
-const WEEK = String.raw`(?:첫|둘|두|셋|세|넷|네|다섯) ?(?:번 ?)?[째쨰재쩨](?: ?주)?|첫 ?주|마지막 ?주?(?= ?[일월화수목금토,·])|(?<!\d)(?:[1-5] ?[,·/] ?)*[1-5] ?(?:번 ?째|째|번|주[차째]?)(?: ?주)?|\b(?:first|second|third|fourth|fifth|last|[1-5](?:st|nd|rd|th))\b(?! (?:day|week|order|entr|admi|tick|floor))`;
+const WEEK = String.raw`(?:첫|둘|두|셋|세|넷|네|다섯) ?(?:번 ?)?[째쨰재쩨](?: ?주)?|첫 ?주|[홀짝]수 ?주차?|마지막 ?주?(?= ?[일월화수목금토,·])|(?<!\d)(?:[1-5] ?[,·/] ?)*[1-5] ?(?:번 ?째|째|번|주[차째]?)(?: ?주)?|\b(?:first|second|third|fourth|fifth|last|[1-5](?:st|nd|rd|th))\b(?! (?:day|week|order|entr|admi|tick|call|board|floor))`;
 
 function readWeeks(text: string): Token[] {
   if (/마지막|last/.test(text)) return [{ kind: 'weeks', weeks: [sets.LAST_WEEK] }];
+  if (/[홀짝]수/.test(text)) return [{ kind: 'weeks', weeks: text.includes('홀') ? [1, 3, 5] : [2, 4] }];
   const spelled = ORDINALS.findIndex((word) => word.test(text));
   return [{ kind: 'weeks', weeks: spelled < 0 ? numbersIn(text) : [spelled + 1] }];
 }
@@ -70,8 +71,13 @@ function readDates(text: string): Token[] {
 const festival = (pattern: string, ...festivals: Festival[]): Lexeme => [
   pattern,
   (text) =>
-    festivals.map((name) => ({ kind: 'festival', festival: name, part: text.includes('day of ') ? [0] : null })),
+    festivals.map((name) => ({
+      kind: 'festival',
+      festival: name,
+      part: text.includes('before') ? [-1, 0] : text.includes('day of ') ? [0] : null,
+    })),
 ];
+const DAY_OF = '(?:(?:day before (?:and|&) (?:the )?)?day of )?';
 const yearly = (pattern: string, date: number): Lexeme => named(pattern, sets.dates(date, date));
 const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 const HOLIDAY = String.raw`(?:(?:법정|국가|대체|임시|관공서의?|국) ?)?(?:공휴일|국경일)|빨간 ?날|법정 ?휴[무관]?일|(?:public|national|legal|official) holidays?`;
@@ -84,7 +90,9 @@ export const DATE_LEXEMES: Lexeme[] = [
   [String.raw`매[월달] ?\d{1,2}일?(?: ?[,·] ?\d{1,2}일?)*(?<=일)`, (text) => [when(sets.daysOfMonth(numbersIn(text)))]],
   [WEEK, readWeeks],
   [`${WEEKDAY}(?: ?(?:[~,·-]|부터|to|through) ?${WEEKDAY}){0,6}`, readWeekdays],
+  named('(?<![가-힣\\d])주일(?![가-힣])', sets.weekdays([0])),
   named(String.raw`매일|\bdaily|every ?day`, sets.EVERY_DAY),
+  named('(?:주중|평일 ?중) ?공휴일', sets.without([sets.weekdays([0, 6])], sets.HOLIDAYS)),
   named(String.raw`평 ?일|주 ?중|weekdays?`, sets.WORKING_DAYS),
   named(String.raw`주 ?말|weekends?`, sets.WEEKENDS),
   named(
@@ -97,11 +105,8 @@ export const DATE_LEXEMES: Lexeme[] = [
   named(HOLIDAY, sets.HOLIDAYS),
   named('말일|마지막 ?날', sets.MONTH_ENDS),
   named('(?<!정기 ?|요일 |하는 )휴일(?!제)', sets.DAYS_OFF),
-  festival(
-    String.raw`(?:day of )?(?:seollal|lunar new year(?:'s)?(?: day)?)(?: \((?:lunar|korean)[^)]*\))?`,
-    'seollal',
-  ),
-  festival(String.raw`(?:day of )?(?:chuseok|korean thanksgiving(?: day)?)(?: \(korean[^)]*\))?`, 'chuseok'),
+  festival(String.raw`${DAY_OF}(?:seollal|lunar new year(?:'s)?(?: day)?)(?: \((?:lunar|korean)[^)]*\))?`, 'seollal'),
+  festival(String.raw`${DAY_OF}(?:chuseok|korean thanksgiving(?: day)?)(?: \(korean[^)]*\))?`, 'chuseok'),
   festival(
     '(?:설날|구정|(?<![가-힣])설(?![가-힣])|(?<![가-힣])설(?=연휴|당일|명절|추석|과|및|전날))(?: ?명절)?',
     'seollal',
@@ -110,6 +115,7 @@ export const DATE_LEXEMES: Lexeme[] = [
   festival('명절', 'seollal', 'chuseok'),
   ['당일', () => [{ kind: 'festivalPart', part: [0] }]],
   ['전[날일]', () => [{ kind: 'festivalPart', part: [-1] }]],
+  named('(?<=(?:days?|ends?) ?(?:[,/&]|and) ?|except |excluding )holidays?', sets.HOLIDAYS),
   ['(?<!자)연휴|holidays?', () => [{ kind: 'festivalPart', part: 'period' }]],
   yearly("신정|새해 ?첫 ?날|new year(?:'s)?(?: day)?", 101),
   yearly('삼일절', 301),
@@ -125,6 +131,9 @@ export const DATE_LEXEMES: Lexeme[] = [
   named('하 ?절 ?기?|하계(?! ?휴가)|여름(?! ?휴가)철?|summer', sets.namedSeason([5, 6, 7, 8, 9], [3, 4, 10, 11])),
   named('동 ?절 ?기?|동계|겨울철?|혹한기|winter', sets.namedSeason([12, 1, 2], [3, 4, 10, 11])),
   named('춘계|춘절기|봄철?|spring', sets.namedSeason([4, 5], [3])),
-  named('추계|추절기|가을철?|autumn|fall(?! on|s)', sets.namedSeason([10], [9, 11])),
-  named('[극준비]?성수기|비수기|방학|학기|(?:peak|off)[ -]season', sets.namedSeason([], ALL_MONTHS)),
+  named('추계|추절기|가을철?|autumn|fall(?! on|[a-z])', sets.namedSeason([10], [9, 11])),
+  named('[준비]성수기|비수기|off[ -](?:peak[ -])?season', sets.namedSeason([], ALL_MONTHS)),
+  named('극?성수기|peak[ -]season', sets.namedSeason([], [7, 8])),
+  named('방학', sets.namedSeason([], [12, 1, 2, 6, 7, 8])),
+  named('학기', sets.namedSeason([3, 4, 5, 9, 10, 11], [12, 2, 6, 7])),
 ];

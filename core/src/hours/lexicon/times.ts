@@ -10,11 +10,14 @@ const CLOCK = String.raw`(?:(?:${DAY_PART} ?)?(?<!\d)(?:${DIGITAL}|${SPOKEN}|\d{
 const SUN = String.raw`(?:(?:일출|일몰|해질 ?(?:때|녘|무렵)|sunrise|sunset)(?: ?(?:시간|시|직?[전후]|이[전후])(?![가-힣])| ?시(?![간설작]))?)`;
 const NEXT_DAY = String.raw`(?:\(?(?:익일|다음 ?[날일]|명일|(?:the )?(?:next|following) day)\)?)`;
 /** `1800`, `18.00` and `18` are times only beside a sure one. */
-const BARE = String.raw`(?<![\d:.])\d{1,2}(?:\.?[0-5]0)?(?![\d:.]| ?(?:[월일회부분인명층번]|min))`;
-const HOUR = String.raw`(?<![\d:.-])(?:09|1\d|2[0-4])(?![\d:.-]| ?[월일회부분인명층번세])`;
+const BARE = String.raw`(?<![\d:.])\d{1,2}(?:\.?[0-5]0)?(?![\d:.]|(?!까지|시|입장)[가-힣]| ?(?:[월일회부분인명층번]|min))`;
+const HOUR = String.raw`(?:09|1\d|2[0-4])(?![\d:.]| ?[월일회부분인명층번세])`;
 const TO = String.raw` ?(?:~+|-(?: ?-)?|부터 ?~?|에서|to|until) ?(?:${NEXT_DAY} ?)?`;
 const END = `(?:${CLOCK}|${SUN})`;
-const RANGE = String.raw`(?:${END}${TO}(?:${END}|${BARE})|${BARE} ?~ ?${CLOCK}|${BARE}-${SPOKEN}|${HOUR} ?[~-] ?${HOUR})(?!\d| ?~ ?\d)(?: ?${NEXT_DAY}(?! ?\d))?(?: ?까지)?`;
+const RANGE = String.raw`(?:${END}${TO}(?:${END}|${BARE})|${BARE} ?~ ?${CLOCK}|${BARE}-${SPOKEN}|(?<![\d:.-])${HOUR} ?[~-] ?${HOUR}(?!-))(?!\d| ?~ ?\d)(?: ?${NEXT_DAY}(?! ?\d))?(?: ?까지)?`;
+
+/** `개장 09:00 / 폐장 18:00`. */
+const OPEN_AND_SHUT = String.raw`(?:개[장관]|오픈|입장)(?: ?시간)?[ :]*\d\d?:\d\d[ ,/~\n-]*(?:폐[장관]|마감|퇴장)(?: ?시간)?[ :]*(?:익일 ?)?\d\d?:\d\d`;
 
 const MOMENTS = new RegExp(`${END}|${BARE}`, 'g');
 const SAYS_NEXT_DAY = new RegExp(`${NEXT_DAY}|새벽|오전|am`);
@@ -35,7 +38,8 @@ function readMoment(text: string): Moment {
 function endAfter(from: number, to: number, endText: string): number {
   if (to > from) return to;
   const unmarked = !SAYS_NEXT_DAY.test(endText) && from <= NOON && to !== from && to + NOON > from;
-  return unmarked && (to > 6 * 60 || (to >= 4 * 60 && from < 10 * 60) || /^\D*[4-6]시/.test(endText))
+  return unmarked &&
+    (to > 6 * 60 || (to > 4 * 60 && from < 10 * 60) || (from === NOON ? /^\D*[1-6]시/ : /^\D*[4-6]시/).test(endText))
     ? to + NOON
     : to + MINUTES_PER_DAY;
 }
@@ -77,10 +81,11 @@ const MINUTES = String.raw`\d{1,3} ?(?:분|min(?:ute)?s?)`;
 const DURATION = String.raw`(?<!\d)(?:${HOURS}(?: ?${MINUTES}| ?반)?|${MINUTES})`;
 
 export const TIME_LEXEMES: Lexeme[] = [
-  [RANGE, readRange],
-  [`${DURATION} ?(?:이?전|before(?! sunrise)|prior)`, readBefore],
+  [`${RANGE}|${OPEN_AND_SHUT}`, readRange],
+  [`${DURATION} ?(?:이?전|before(?! sunrise)|prior)(?!.{0,10}될 ?수)`, readBefore],
   [`${DURATION}씩? ?(?:단축|연장(?!.{0,5}(?:가능|[될할] ?수)))`, readExtension],
   [`~ ?${CLOCK}`, (text) => [{ kind: 'until' }, ...readClock(text)]],
   [String.raw`\d{3,}:\d\d|\d\d:\d{3}|\d\d:\d(?!\d)`, () => [{ kind: 'garbled' }]],
+  [`${CLOCK}(?= ?(?:부터|에? ?(?:개[관장]|오픈|(?:영업 ?)?시작)))`, (text) => [{ kind: 'from' }, ...readClock(text)]],
   [CLOCK, readClock],
 ];
