@@ -8,7 +8,7 @@ import {
   type PlanRequest,
 } from '@kfan/core';
 import { createCourseService, type CourseService } from '../courses/service';
-import { check } from '../faults';
+import { check } from '../check-input';
 import { createLiveData } from '../live';
 import { createLog } from '../log';
 import { dateAsTyped, lengthAsTyped, timeAsTyped } from './as-typed';

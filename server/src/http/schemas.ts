@@ -1,7 +1,7 @@
 import { Refusal } from '@kfan/core';
 import type { FastifySchemaCompiler, FastifySerializerCompiler, FastifyServerOptions } from 'fastify';
 import type { z } from 'zod';
-import { check } from '../faults';
+import { check } from '../check-input';
 
 const validatorOf: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart = 'request' }) =>

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { issueTime, type Issue, type Issued } from '../sources/issues';
 import type { SourceSettings } from '../sources/settings';
 import type { Db } from '../store/database';
-import type { Monitor, SourceName } from './health';
+import { endpointOf, type Monitor, type SourceName } from './health';
 
 const FIRST_PAUSE_MS = 60_000;
 const LONGEST_PAUSE_MS = 60 * 60_000;
@@ -88,7 +88,7 @@ export function createCache({ db, settings, monitor, now, signal, waitMs }: Cach
 
   /** The base address is part of the key, so that a stand-in's answers are never taken for the real service's. */
   function storageKey({ source, key }: Subject): string {
-    return `${settings[source === 'rate' ? 'bank' : 'gateway'].url} ${source} ${key}`;
+    return `${endpointOf(settings, source).url} ${source} ${key}`;
   }
 
   function entryOf(subject: Subject): Entry {

@@ -1,7 +1,7 @@
 import { instantSchema } from '@kfan/core';
 import { z } from 'zod';
 import { SourceFailure } from '../sources/failure';
-import type { SourceSettings } from '../sources/settings';
+import type { Endpoint, SourceSettings } from '../sources/settings';
 
 /** One name for each service that has to be applied for. */
 const sourceNameSchema = z.enum([
@@ -15,6 +15,10 @@ const sourceNameSchema = z.enum([
   'rate',
 ]);
 export type SourceName = z.infer<typeof sourceNameSchema>;
+
+export function endpointOf(settings: SourceSettings, source: SourceName): Endpoint {
+  return source === 'rate' ? settings.bank : settings.gateway;
+}
 
 export const sourceStatesSchema = z.record(
   sourceNameSchema,
@@ -40,7 +44,7 @@ export interface Monitor {
 
 /** Keeps each source's state, and logs a problem when it begins rather than at every call. */
 export function createMonitor(settings: SourceSettings, now: () => Date, log: Log): Monitor {
-  const hasKey = (source: SourceName): boolean => settings[source === 'rate' ? 'bank' : 'gateway'].key !== null;
+  const hasKey = (source: SourceName): boolean => endpointOf(settings, source).key !== null;
   const states = Object.fromEntries(
     sourceNameSchema.options.map((source) => [
       source,

@@ -23,7 +23,7 @@ import { createMonitor, type Log, type SourceStates } from './health';
 import { journeyFor, UNKNOWN_JOURNEY } from './journey';
 import type { Lookup } from './lookup';
 
-export { sourceStatesSchema, type SourceStates } from './health';
+export { sourceStatesSchema } from './health';
 
 const WAIT_MS = 1500;
 const TICK_MS = 60_000;

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { readFile, stat } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { check } from '../faults';
+import { check } from '../check-input';
 import type { StoredPlace } from '../store/places';
 import { placeLineSchema } from './line';
 

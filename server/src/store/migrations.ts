@@ -1,5 +1,3 @@
-import { LIVE_SCHEMA } from '../live/schema';
-
 const VERSION_1 = `
   CREATE TABLE places (
     content_id TEXT PRIMARY KEY,
@@ -36,7 +34,41 @@ const VERSION_1 = `
   ) STRICT;
   CREATE INDEX fan_photos_by_status ON fan_photos (status, spot_id, received_at, id);
 
-  ${LIVE_SCHEMA}
+  -- The newest good answer to each question put to a public service. Its time is milliseconds since 1970.
+  CREATE TABLE live_answers (
+    key TEXT PRIMARY KEY,
+    issue TEXT NOT NULL,
+    value TEXT NOT NULL,
+    fetched_at INTEGER NOT NULL
+  ) STRICT;
+
+  -- Calls made against each daily quota. Days are Korea's.
+  CREATE TABLE live_calls (
+    quota TEXT NOT NULL,
+    day TEXT NOT NULL,
+    calls INTEGER NOT NULL,
+    PRIMARY KEY (quota, day)
+  ) STRICT;
+
+  -- The places that the tourism service last listed in each district.
+  CREATE TABLE sync_listings (
+    content_id TEXT PRIMARY KEY,
+    district TEXT NOT NULL,
+    modified TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX sync_listings_by_district ON sync_listings (district);
+
+  -- Finished steps of the sync. A step is due again when its version has changed.
+  CREATE TABLE sync_steps (
+    step TEXT PRIMARY KEY,
+    version TEXT NOT NULL
+  ) STRICT;
+
+  -- The process that is syncing, and the service whose data the store holds.
+  CREATE TABLE sync_state (
+    name TEXT PRIMARY KEY,
+    value TEXT NOT NULL
+  ) STRICT;
 `;
 
 /** Entry N takes a database from version N to N + 1. A released entry never changes: add another. */

@@ -6,7 +6,7 @@ import { isBusy, type Db } from '../store/database';
  * on an empty file, so the system frees it however the process ends.
  */
 export function lockSync(db: Db): (() => void) | null {
-  const lock = new Database(db.memory ? ':memory:' : `${db.name}-sync`, { timeout: 0 });
+  const lock = new Database(`${db.name}-sync`, { timeout: 0 });
   try {
     lock.pragma('journal_mode = MEMORY');
     lock.exec('BEGIN IMMEDIATE');
