@@ -5,22 +5,23 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { catalogue, plannableDates, refusalSchema } from '@kfan/core';
 import * as fc from 'fast-check';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { startServer, type RunningServer } from '../src/server';
 import { NOW, request, scratchDir } from './support/app';
+import { standIn } from './support/kfan';
 import { picture, upload } from './support/photos';
 
 const RUNS = { seed: 20270106, numRuns: 400 };
 
 let server: RunningServer;
 
-beforeEach(async () => {
+async function serve(settings: Record<string, string> = {}) {
   const [KFAN_DATA_DIR, KFAN_WEB_DIR] = [scratchDir(), scratchDir()];
   writeFileSync(join(KFAN_WEB_DIR, 'index.html'), '<p>app');
   const env = { KFAN_DATA_DIR, KFAN_WEB_DIR, PORT: '0', KFAN_RATE_LIMIT: '0', KFAN_LOG: 'silent' };
-  server = await startServer({ env, now: () => NOW });
-});
-afterEach(() => server.close());
+  server = await startServer({ env: { ...env, ...settings }, now: () => NOW });
+  onTestFinished(server.close);
+}
 
 interface Sent {
   method?: string;
@@ -69,7 +70,8 @@ function damaged(bytes: Buffer) {
     );
 }
 
-test('POST /plan', async () => {
+test.for(['no keys', 'live data'])('POST /plan, with %s', async (mode) => {
+  await serve(mode === 'live data' ? (await standIn(() => NOW)).env : {});
   const fields = {
     titleId: idOf(catalogue.titles),
     startPlaceId: idOf(catalogue.startPlaces),
@@ -91,6 +93,7 @@ test('POST /plan', async () => {
 });
 
 test('GET /swap', async () => {
+  await serve();
   const fields = {
     titleId: idOf(catalogue.titles),
     refId,
@@ -109,6 +112,7 @@ test('GET /swap', async () => {
 });
 
 test('POST /photos', async () => {
+  await serve();
   const jpeg = await picture().jpeg().toBuffer();
   const { headers, body: whole } = await upload(jpeg);
   const forms = fc.oneof(
@@ -125,6 +129,7 @@ test('POST /photos', async () => {
 });
 
 test('any method, path and headers', async () => {
+  await serve({ KFAN_RATE_LIMIT: '100000', KFAN_TRUST_PROXY: 'loopback' });
   const route = fc.constantFrom('/', '/plan', '/swap', '/rate', '/photos', '/photos/', '/health', '/openapi.json');
   const tail = fc.oneof(fc.constantFrom('', '', '%', '%00', '/../..', '//', '?%ff'), odd.map(encodeURIComponent));
   const types = ['application/json', 'multipart/form-data', 'multipart/form-data; boundary=', 'text/plain', ';', ''];
@@ -135,6 +140,7 @@ test('any method, path and headers', async () => {
       'accept-encoding': fc.constantFrom('*;q=0', 'nonsense'),
       accept: fc.constantFrom('text/html', ';;'),
       range: fc.constantFrom('bytes=900-', 'bytes=a'),
+      'x-forwarded-for': fc.constantFrom('', ',', 'unknown', '192.0.2.1:80', '[2001:db8::1]', '2001:db8::1%a.b', '::'),
       'if-match': fc.constant('"other"'),
     },
     { requiredKeys: [] },
@@ -152,6 +158,7 @@ test.each([
   ['bytes that are not HTTP', 'hello\r\n\r\n', 400],
   ['a URL that is too long', `GET /swap?exclude=${'1,'.repeat(10_000)} HTTP/1.1\r\n\r\n`, 431],
 ])('%s', async (_, bytes, status) => {
+  await serve();
   const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
   socket.write(bytes);
   const [head, body] = (await text(socket)).split('\r\n\r\n');

@@ -3,14 +3,15 @@ import { once } from 'node:events';
 import { existsSync, statSync } from 'node:fs';
 import { request as httpRequest, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
+import { catalogue } from '@kfan/core';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { toLine } from '../src/place-file/line';
-import { DATABASE_FILE } from '../src/store/database';
+import { DATABASE_FILE, isBusy } from '../src/store/database';
 import { createPhotoStore } from '../src/store/photos';
 import { createPlaceStore } from '../src/store/places';
 import { openStore, scratchDir } from './support/app';
-import { kfan, serve, start } from './support/kfan';
+import { kfan, serve, standIn, start } from './support/kfan';
 import { noise, photoForm, upload } from './support/photos';
 import { testCafe, writeLines } from './support/places';
 
@@ -23,14 +24,19 @@ async function beginUpload(url: string, id: string) {
   return { request, body };
 }
 
+/** A trigger that never ends. */
+function stallAfter(event: string) {
+  return `CREATE TRIGGER stall AFTER ${event} BEGIN
+    SELECT count(*) FROM (WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n) SELECT i FROM n); END`;
+}
+
 test('kill -9 in the middle of an import leaves the store whole and as it was', async () => {
   const dir = scratchDir();
   const db = openStore(dir);
   const store = createPlaceStore(db);
   store.upsert([testCafe()]);
   // The last row's insert never ends, so the kill is certain to land inside the transaction.
-  db.exec(`CREATE TRIGGER stall AFTER INSERT ON places WHEN new.content_id = 'test-5000' BEGIN
-    SELECT count(*) FROM (WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n) SELECT i FROM n); END`);
+  db.exec(stallAfter(`INSERT ON places WHEN new.content_id = 'test-5000'`));
   const cafes = Array.from({ length: 5000 }, (_, n) =>
     testCafe({ contentId: `test-${n + 1}`, address: 'x'.repeat(5000) }),
   );
@@ -47,6 +53,31 @@ test('kill -9 in the middle of an import leaves the store whole and as it was', 
   db.exec('DROP TRIGGER stall');
   expect((await kfan(dir, 'places', 'import', file)).code).toBe(0);
   expect(store.count()).toBe(5000);
+});
+
+test("kill -9 in the middle of a sync's commit keeps none of it, and the next sync makes up for it", async () => {
+  const [dir, { env }] = [scratchDir(), await standIn()];
+  const db = openStore(dir);
+  const store = createPlaceStore(db);
+  db.exec(stallAfter('INSERT ON sync_steps WHEN EXISTS (SELECT 1 FROM places)'));
+
+  const { child, ended } = start(dir, ['places', 'sync'], env);
+  function isStalled() {
+    try {
+      db.exec('BEGIN IMMEDIATE; ROLLBACK');
+    } catch (error) {
+      return isBusy(error);
+    }
+  }
+  await vi.waitUntil(isStalled, { timeout: 120_000 });
+  child.kill('SIGKILL');
+  expect((await ended).signal).toBe('SIGKILL');
+
+  expect(db.pragma('integrity_check', { simple: true })).toBe('ok');
+  expect([store.count(), db.prepare('SELECT * FROM sync_listings').all()]).toEqual([0, []]);
+  db.exec('DROP TRIGGER stall');
+  expect((await start(dir, ['places', 'sync'], env).ended).code).toBe(0);
+  expect(catalogue.starterPlaces.filter(({ contentId }) => !store.get(contentId))).toEqual([]);
 });
 
 test('kill -9 in the middle of uploads loses no acknowledged photo and keeps no partial one', async () => {
@@ -93,6 +124,22 @@ test('SIGTERM finishes the request in flight, closes the store and exits with 0'
   expect((await ended).code).toBe(0);
   expect(existsSync(join(dir, `${DATABASE_FILE}-wal`))).toBe(false);
   expect(createPhotoStore(openStore(dir)).find(id)?.status).toBe('pending');
+});
+
+test('SIGTERM ends the calls to hanging public services, and answers the request that waits for one', async () => {
+  const service = await standIn();
+  for (const source of ['tourism', 'air', 'rate'] as const) service.setFault(source, 'hang');
+  const { url, child, ended } = await serve(scratchDir(), service.env);
+  const sources = () => new Set(service.calls.map(({ source }) => source));
+  await vi.waitUntil(() => sources().size === 3, { timeout: 60_000 });
+  const waiting = httpRequest(`${url}/rate`, { headers: { expect: '100-continue' } }).end();
+  const answered = once(waiting, 'response');
+  await once(waiting, 'continue');
+
+  child.kill('SIGTERM');
+  expect((await answered)[0].statusCode).toBe(503);
+  const { code, stderr } = await ended;
+  expect([code, stderr.includes('failing')]).toEqual([0, false]);
 });
 
 test('SIGTERM does not wait for ever on a client that has stalled', async () => {

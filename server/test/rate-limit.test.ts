@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { expect, test } from 'vitest';
 import { UPLOADS_PER_HOUR } from '../src/routes/photos';
+import { readSettings } from '../src/settings';
 import { refusalOf, testApp } from './support/app';
 import { picture, upload } from './support/photos';
 
@@ -51,6 +52,16 @@ test('behind a stated proxy, counts the address that the proxy saw', async () =>
 test('counts an IPv6 network as one client', async () => {
   const { app } = await testApp({ rateLimit: 1 });
   expect(await limited(app, [['2001:db8::1'], ['2001:db8::2'], ['2001:db8:1::1']])).toEqual([false, true, false]);
+});
+
+test('on a dual-stack socket, still tells IPv4 clients apart', async () => {
+  const { app } = await testApp({ rateLimit: 1 });
+  expect(await limited(app, [['::ffff:192.0.2.1'], ['::ffff:192.0.2.2'], ['192.0.2.1']])).toEqual([false, false, true]);
+});
+
+test('by default, lets 100 guests of one hotel make a dozen requests each in a minute', async () => {
+  const { app } = await testApp({ rateLimit: readSettings({}).rateLimit });
+  expect(await limited(app, Array(100 * 12).fill(['192.0.2.1']))).not.toContain(true);
 });
 
 test('limits uploads more tightly, whatever installId they claim, and still plans', async () => {

@@ -1,13 +1,6 @@
-import { expect, onTestFinished, test } from 'vitest';
-import { startStandIn } from '../stand-in';
+import { expect, test } from 'vitest';
 import { scratchDir } from './support/app';
-import { kfan, serve, start } from './support/kfan';
-
-async function standIn() {
-  const service = await startStandIn();
-  onTestFinished(service.close);
-  return service;
-}
+import { kfan, serve, standIn, start } from './support/kfan';
 
 test('kfan places sync fills the store of a running server, which marks it as sample data', async () => {
   const dir = scratchDir();

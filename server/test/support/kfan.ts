@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { expect, onTestFinished, vi } from 'vitest';
+import { startStandIn } from '../../stand-in';
 
 const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
@@ -29,4 +30,11 @@ export async function serve(dataDir: string, env: Record<string, string> = {}) {
   const server = start(dataDir, ['serve'], { PORT: '0', ...env });
   await vi.waitFor(() => expect(server.output.stdout, server.output.stderr).toContain('http://'), { timeout: 60_000 });
   return { ...server, url: /http:\S+/.exec(server.output.stdout)![0] };
+}
+
+/** A stand-in for the public services that is closed when the test ends. */
+export async function standIn(now?: () => Date) {
+  const service = await startStandIn({ now });
+  onTestFinished(service.close);
+  return service;
 }
