@@ -7,7 +7,7 @@ const { values } = parseArgs({
   options: { lan: { type: 'boolean' }, demo: { type: 'boolean' }, port: { type: 'string', default: '8081' } },
 });
 const appPort = Number(values.port);
-const apiPort = process.env.PORT ?? '8787';
+const apiPort = process.env.PORT?.trim() || '8787';
 
 const { commands, result } = concurrently(
   [
