@@ -255,6 +255,7 @@ describe('rest days', () => {
     { text: '동절기(12월~3월)', closed: [TUE], open: [APRIL] },
     { text: '성수기(7월~8월)를 제외한 매주 화요일', closed: [TUE], open: [JULY, '2027-07-14'] },
     { text: '월요일 (공휴일일 시 다음날 휴무)', closed: ['2027-03-02'], open: ['2027-03-01', CHILDRENS_DAY] },
+    { text: '월요일 (월요일이 공휴일 때에는 정상 영업)', closed: [MON], open: ['2027-03-01', CHILDRENS_DAY] },
     { text: '월요일(단, 빨간날에 정상운영)', closed: [MON], open: ['2027-03-01'] },
     { text: '봄,여름,가을,겨울', open: [MON, JULY] },
     { text: '없음, 물놀이터 월요일 휴무', open: [MON] },

@@ -1,3 +1,4 @@
+import { DAYS_AHEAD } from '../time';
 import { type Day, dayOf, isFestivalPeriod } from './calendar';
 import { anyCovers, EVERY_DAY, NO, YES } from './day-set';
 import { spansOn } from './evaluate';
@@ -21,10 +22,17 @@ interface Texts {
   restDays?: string | null;
 }
 
+interface Hours extends Schedule, Pick<RestDays, 'stated'> {
+  /** Remembered for each date, since many places share a text and a plan asks about one date. */
+  on: (day: Day) => { spans: Span[] | null };
+}
+
 /** Longer texts are unknown. */
 const MAX_TEXT_LENGTH = 1000;
-/** Room for every distinct text of the national place list. */
-const CACHED_TEXTS = 8192;
+/** Room for every distinct text of the national place list, in Korean and English. */
+const CACHED_TEXTS = 16_384;
+/** Room for every date that can be planned. */
+const CACHED_DATES = DAYS_AHEAD + 2;
 
 /** Seven days with no holiday among them. */
 const PLAIN_WEEK = [11, 12, 13, 14, 15, 16, 17].map((day) => `2027-01-${day}`);
@@ -44,7 +52,7 @@ function impliesRestDays(blocks: Block[], tokens: Token[]): boolean {
 
 const isAlwaysOpen = ({ main }: Schedule): boolean => main.some(({ ranges }) => ranges.includes(ALL_DAY));
 
-const readHours = memoise(CACHED_TEXTS, (text: string): Schedule & Pick<RestDays, 'stated'> => {
+const readHours = memoise(CACHED_TEXTS, (text: string): Hours => {
   const tokens = separateRestDays(tokensOf(text));
   const rest = parseRestDays(tokens.rest);
   const schedule = parseHours(splitStatements(inReadingOrder(joinStays(tokens.hours))));
@@ -54,6 +62,7 @@ const readHours = memoise(CACHED_TEXTS, (text: string): Schedule & Pick<RestDays
     ...schedule,
     closed: restsInPart ? schedule.closed : [...rest.closed, ...schedule.closed],
     stated: rest.stated || impliesRestDays([...schedule.main, ...schedule.others], tokens.hours),
+    on: memoise(CACHED_DATES, (day: Day) => ({ spans: spansOn(schedule, day) })),
   };
 });
 
@@ -75,7 +84,7 @@ export function hoursOn(texts: Texts, date: string): Span[] | null {
     anyCovers(hours.closed, day),
   );
   if (closed === YES) return [];
-  const spans = spansOn(hours, day);
+  const spans = hours.on(day).spans?.map((span) => ({ ...span })) ?? null;
   if (spans?.length === 0) return rest.stated && rest.closed.length === 0 ? null : spans;
   return closed === NO ? spans : null;
 }

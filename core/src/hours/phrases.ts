@@ -8,7 +8,7 @@ import {
   without,
   WORKING_DAYS,
 } from './day-set';
-import { isA, setsOf, type Token } from './token';
+import { has, isA, setsOf, type Token } from './token';
 
 type FestivalToken = Extract<Token, { kind: 'festival' }>;
 
@@ -112,5 +112,7 @@ function closeOtherDays(tokens: Token[]): Token[] {
 
 /** Turns every way of naming days into `when` tokens. */
 export function joinDayPhrases(tokens: Token[]): Token[] {
-  return closeOtherDays(dropGlossedNames(joinFestivals(joinWeeks(putWeeksFirst(tokens)))));
+  let joined = has(tokens, 'weeks') ? joinWeeks(putWeeksFirst(tokens)) : tokens;
+  if (has(joined, 'festival', 'festivalPart')) joined = joinFestivals(joined);
+  return has(joined, 'when') ? closeOtherDays(dropGlossedNames(joined)) : joined;
 }

@@ -184,6 +184,7 @@ function partsClosed(clauses: Clause[]): string[] {
 }
 
 export function parseRestDays(tokens: Token[]): RestDays {
+  if (tokens.length === 0) return { closed: [], stated: false, neverCloses: false, parts: [] };
   const clauses = splitClauses(putSeasonsFirst(unbracketSubjects(tokens)));
   const first = tokens.find((token) => isA(token, 'when', 'neverClosed', 'none'));
   const neverCloses = isA(first, 'neverClosed', 'none');

@@ -8,6 +8,7 @@ const isTime = (token: Token | undefined): boolean =>
 
 /** How many tokens at the start of a run without times speak of rest days. Days that lead to times do not. */
 function restLength(run: Token[], leadsToTime: boolean): number {
+  if (run.length === 0) return 0;
   if (isHolidayRule(run) && !leadsToTime) return run.length;
   const shutsPartOfDay = run.some((token, i) => token.kind === 'partOfDay' && isA(run[i - 1], 'when'));
   if ((shutsPartOfDay || has(run, 'suspended')) && !leadsToTime) return run.length;
@@ -40,6 +41,7 @@ function closeExcepted(tokens: Token[]): Token[] {
 
 /** Parts the hours from the rest days written among them: `화~일 10:00~17:00 (월요일 휴관)`. */
 export function separateRestDays(tokens: Token[]): { hours: Token[]; rest: Token[] } {
+  if (!has(tokens, 'when', 'suspended')) return { hours: [...tokens, { kind: 'line' }], rest: [] };
   const hours: Token[] = [];
   const rest: Token[] = [];
   let run: Token[] = [];

@@ -57,8 +57,13 @@ export function isA(token: Token | undefined, ...kinds: Token['kind'][]): boolea
   return token !== undefined && kinds.includes(token.kind);
 }
 
-export const has = (tokens: Token[], ...kinds: Token['kind'][]): boolean =>
-  tokens.some((token) => isA(token, ...kinds));
+export function has(tokens: Token[], ...kinds: Token['kind'][]): boolean {
+  for (const token of tokens) if (kinds.includes(token.kind)) return true;
+  return false;
+}
 
-export const setsOf = (tokens: Token[]): DaySet[] =>
-  tokens.flatMap((token) => (token.kind === 'when' ? [token.set] : []));
+export function setsOf(tokens: Token[]): DaySet[] {
+  const sets: DaySet[] = [];
+  for (const token of tokens) if (token.kind === 'when') sets.push(token.set);
+  return sets;
+}

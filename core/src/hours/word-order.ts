@@ -127,5 +127,6 @@ function dropSpareWords(tokens: Token[]): Token[] {
 
 /** Brings hours into one order, in which days and roles come before the times that they describe. */
 export function inReadingOrder(tokens: Token[]): Token[] {
-  return putRolesFirst(unbracketTimes(unbracketDays(putDaysFirst(putPartsFirst(dropSpareWords(tokens))))));
+  const kept = putPartsFirst(dropSpareWords(tokens));
+  return putRolesFirst(unbracketTimes(has(kept, 'when') ? unbracketDays(putDaysFirst(kept)) : kept));
 }

@@ -24,8 +24,8 @@ const EATERIES: (string | undefined)[] = ['restaurant', 'cafe'];
 /** The hours that hold for a day visitor. A guest's do not, but a kitchen that runs from evening to morning means it. */
 function visitorHours(place: Door, date: string): Span[] | null {
   const spans = hoursOn(place, date);
-  const stay = nightStayIn(place);
-  if (!stay || spans?.length === 0) return spans;
+  const stay = spans?.length ? nightStayIn(place) : null;
+  if (!stay) return spans;
   return stay === 'bare' && (EATERIES.includes(place.kind) || EATERIES.includes(place.venue)) ? spans : null;
 }
 

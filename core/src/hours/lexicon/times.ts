@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY } from '../../time';
+import { memoise } from '../memoise';
 import type { Lexeme, Moment, Token } from '../token';
 
 const NOON = 720;
@@ -80,8 +81,11 @@ const HOURS = String.raw`(?:\d(?:\.5)?|한|두|one|an|two) ?(?:시간|hours?|hrs
 const MINUTES = String.raw`\d{1,3} ?(?:분|min(?:ute)?s?)`;
 const DURATION = String.raw`(?<!\d)(?:${HOURS}(?: ?${MINUTES}| ?반)?|${MINUTES})`;
 
+/** Most texts are made of the same few hundred ranges. Each use gets a token of its own. */
+const knownRange = memoise(2048, readRange);
+
 export const TIME_LEXEMES: Lexeme[] = [
-  [`${RANGE}|${OPEN_AND_SHUT}`, readRange],
+  [`${RANGE}|${OPEN_AND_SHUT}`, (text) => knownRange(text).map((token) => ({ ...token }))],
   [`${DURATION} ?(?:이?전|before(?! sunrise)|prior)(?!.{0,10}될 ?수)`, readBefore],
   [`${DURATION}씩? ?(?:단축|연장(?!.{0,5}(?:가능|[될할] ?수)))`, readExtension],
   [`~ ?${CLOCK}`, (text) => [{ kind: 'until' }, ...readClock(text)]],

@@ -38,7 +38,7 @@ const WORDS: [Keyword | Mark, string][] = [
   ['except', '제외'],
   [
     'if',
-    String.raw`경우|겹[치칠친]|falling|중복|(?<=일|휴)이?면|일 ?때|(?<=휴일) ?때|(?<=휴일일?) ?시(?![가-힣])|\bif\b|\bwhen\b|\bunless\b`,
+    String.raw`경우|겹[치칠친]|falling|중복|(?<=일|휴)이?면|일 ?때|(?<=휴일 ?)때|(?<=휴일일? ?)시(?![가-힣])|\bif\b|\bwhen\b|\bunless\b`,
   ],
   ['varies', '상이|다름|다르|달라|varies|vary'],
   ['none', String.raw`없[음이다습]|\bno\b|\bnone\b`],
