@@ -1,8 +1,8 @@
-import { readdirSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
 import en from './src/locales/en.json';
 
-const LANGUAGES = readdirSync(`${__dirname}/src/locales`).flatMap((name) => name.match(/.+(?=\.json$)/) ?? []);
+// Expo reads this file without a bundler, so it cannot import core's list.
+const LANGUAGES = ['en', 'ko', 'ja', 'zh-Hans', 'zh-Hant', 'es', 'fr', 'de', 'ru', 'th', 'vi', 'id'];
 
 const mapsKeys = { android: process.env.GOOGLE_MAPS_ANDROID_KEY, ios: process.env.GOOGLE_MAPS_IOS_KEY };
 
