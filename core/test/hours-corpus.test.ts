@@ -11,9 +11,9 @@ describe.skipIf(!hasSharedData)('real opening hours', () => {
     expect(ofSights.answered / ofSights.of).toBeGreaterThanOrEqual(0.75);
   });
 
-  test('96.5% of the probes are right, and none is a wrong "open"', () => {
+  test('98% of the probes are right, and none is a wrong "open"', () => {
     const probes = scoreProbes();
-    expect(probes.filter((probe) => probe.verdict === 'right').length / probes.length).toBeGreaterThanOrEqual(0.965);
+    expect(probes.filter((probe) => probe.verdict === 'right').length / probes.length).toBeGreaterThanOrEqual(0.98);
     expect(probes.filter((probe) => probe.verdict === 'wrongOpen')).toEqual([]);
   });
 });

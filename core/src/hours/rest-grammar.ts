@@ -51,6 +51,13 @@ function unbracketSubjects(tokens: Token[]): Token[] {
   );
 }
 
+/** Whether a clause lists rest days before its condition. An aside does only if it names a weekday in both. */
+function followsList({ tokens, aside }: Clause): boolean {
+  const comma = tokens.map(({ kind }) => kind).lastIndexOf('list');
+  if (comma < 0) return false;
+  return !aside || [tokens.slice(0, comma), tokens.slice(comma)].every((part) => setsOf(part).some(recurs));
+}
+
 function splitClauses(tokens: Token[]): Clause[] {
   const clauses: Clause[] = [{ tokens: [], aside: false }];
   let depth = 0;
@@ -69,7 +76,7 @@ function splitClauses(tokens: Token[]): Clause[] {
       !has(current.tokens, 'if') &&
       (isA(tokens[i - 1], 'open') || (isA(tokens[i - 1], 'closed') && isA(tokens[i + 2], 'open')));
     if (endsItem || turns || isA(token, '(', ')', 'note', 'line', '[')) clauses.push({ tokens: [], aside });
-    else if (token.kind === 'if' && !aside && has(current.tokens, 'list')) {
+    else if (token.kind === 'if' && followsList(current)) {
       // In a list, a condition begins at the last comma.
       const start = current.tokens.map(({ kind }) => kind).lastIndexOf('list');
       clauses.push({ tokens: [...current.tokens.splice(start), token], aside });

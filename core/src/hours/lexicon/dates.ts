@@ -12,6 +12,8 @@ const ENGLISH_DAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const SHORT_DAYS = `(?<![가-힣\\d]|[할될을릴] )(?!일일)[${KOREAN_DAYS}]{1,6}(?:요일?|(?![가-힣])(?! (?:있|없|때|경우)| ?\\d ?회(?!차))|(?=휴무|휴관|은|는))`;
 const ENGLISH_DAY = String.raw`\b(?:sun|mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?)(?:days?)?\b\.?`;
 const WEEKDAY = `(?:[${KOREAN_DAYS}] ?요일|${SHORT_DAYS}|${ENGLISH_DAY})`;
+/** In `월요일, 일요일을 제외한 공휴일` the list of weekdays ends at the comma, since only a weekend is left out of holidays. */
+const NEXT_ITEM = '(?<!토|토요일) ?, ?(?:토(?:요일)? ?[,·] ?)?일요일을? ?제외한? ?(?:법정 ?)?(?:공휴일|국경일)';
 const WEEKDAY_PARTS = new RegExp(`[${KOREAN_DAYS}]|${ENGLISH_DAYS.join('|')}|[~-]|부터|to|through`, 'g');
 
 function readWeekdays(text: string): Token[] {
@@ -89,7 +91,7 @@ export const DATE_LEXEMES: Lexeme[] = [
   [String.raw`${MONTH_NUMBER}(?=(?: ?[,·/] ?\d{1,2}){1,11}(?: ?~ ?\d{1,2})? ?월(?!요일))`, readDates],
   [String.raw`매[월달] ?\d{1,2}일?(?: ?[,·] ?\d{1,2}일?)*(?<=일)`, (text) => [when(sets.daysOfMonth(numbersIn(text)))]],
   [WEEK, readWeeks],
-  [`${WEEKDAY}(?: ?(?:[~,·-]|부터|to|through) ?${WEEKDAY}){0,6}`, readWeekdays],
+  [`${WEEKDAY}(?:(?!${NEXT_ITEM}) ?(?:[~,·-]|부터|to|through) ?${WEEKDAY}){0,6}`, readWeekdays],
   named('(?<![가-힣\\d])주일(?![가-힣])', sets.weekdays([0])),
   named(String.raw`매일|\bdaily|every ?day`, sets.EVERY_DAY),
   named('(?:주중|평일 ?중) ?공휴일', sets.without([sets.weekdays([0, 6])], sets.HOLIDAYS)),
