@@ -4,7 +4,7 @@ import { lengthSchema, stopKindSchema, stopPlaceSchema } from './course';
 
 export const EARLIEST_START = '07:00';
 export const LATEST_START = '15:00';
-export const MAX_AVOID = 64;
+const MAX_AVOID = 64;
 
 export const planRequestSchema = z.object({
   titleId: idSchema,
@@ -50,7 +50,6 @@ export const photoFieldsSchema = z.object({ id: z.uuid(), installId: z.uuid(), s
 export type PhotoFields = z.infer<typeof photoFieldsSchema>;
 
 export const photoReceiptSchema = z.object({ id: z.uuid() });
-export type PhotoReceipt = z.infer<typeof photoReceiptSchema>;
 
 export const refusalCodeSchema = z.enum([
   'invalidRequest',

@@ -60,7 +60,6 @@ export type Caution = z.infer<typeof cautionSchema>;
 
 /** What a stop is, where that changes the rules and its kind does not say so. */
 export const venueSchema = z.enum(['restaurant', 'cafe', 'museum']);
-export type Venue = z.infer<typeof venueSchema>;
 
 const bundledPhotoShape = { photoUrls: z.array(z.url()), photoLicence: licenceSchema };
 
