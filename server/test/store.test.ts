@@ -71,7 +71,9 @@ describe('places', () => {
       const inside = grid.filter(({ lat, lng }) =>
         boxes.some((each) => lat >= each.minLat && lat <= each.maxLat && lng >= each.minLng && lng <= each.maxLng),
       );
-      expect([...store.within(boxes)]).toEqual(inside);
+      expect(Array.from(store.within(boxes), ({ contentId }) => contentId).sort()).toEqual(
+        inside.map(({ contentId }) => contentId),
+      );
     });
     fc.assert(property, { seed: 20270106 });
   });

@@ -11,7 +11,7 @@ export interface PlaceStore {
   get(contentId: string): StoredPlace | undefined;
   /** Every place, withdrawn ones too, by content id. */
   all(): Iterable<StoredPlace>;
-  /** The places on offer inside any of the boxes, each once, by content id. */
+  /** The places on offer inside any of the boxes, each once, in no set order. */
   within(boxes: Box[]): Iterable<Place>;
   /** How many places are on offer. */
   count(): number;
@@ -49,8 +49,7 @@ const WITHIN = `
   WITH box (south, north, west, east) AS MATERIALIZED (
     SELECT value ->> 'minLat', value ->> 'maxLat', value ->> 'minLng', value ->> 'maxLng' FROM json_each(?))
   ${SELECT} WHERE NOT withdrawn AND rowid IN (
-    SELECT places.rowid FROM box CROSS JOIN places WHERE lat BETWEEN south AND north AND lng BETWEEN west AND east)
-  ORDER BY content_id`;
+    SELECT places.rowid FROM box CROSS JOIN places WHERE lat BETWEEN south AND north AND lng BETWEEN west AND east)`;
 
 function toRow(place: StoredPlace): Row {
   const { contentId, contentTypeId, cat3, kind, name, address, lat, lng, hours, restDays } = place;
