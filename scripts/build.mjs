@@ -1,5 +1,7 @@
 // Exports the app's bundles: `node scripts/build.mjs web` into dist/, `ios android` into .cache/native/.
 import { execSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { brotliCompressSync, constants } from 'node:zlib';
 import { expoEnv } from './expo-env.mjs';
 
 const platforms = process.argv.slice(2);
@@ -9,3 +11,12 @@ execSync(`expo export ${flags} --output-dir ${platforms.includes('web') ? 'dist'
   stdio: 'inherit',
   env: { ...process.env, ...expoEnv },
 });
+
+// The server sends this copy as it is, where it would otherwise compress megabytes for each new visitor.
+if (platforms.includes('web')) {
+  const folder = 'dist/_expo/static/js/web';
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const name of readdirSync(folder)) {
+    writeFileSync(`${folder}/${name}.br`, brotliCompressSync(readFileSync(`${folder}/${name}`), { params }));
+  }
+}

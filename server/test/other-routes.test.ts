@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { brotliCompressSync, brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import { refusalOf, scratchDir, testApp } from './support/app';
 
@@ -64,6 +64,7 @@ describe('the web build', () => {
     mkdirSync(join(webDir, 'static'), { recursive: true });
     writeFileSync(join(webDir, 'index.html'), '<p>app');
     writeFileSync(join(webDir, BUNDLE), script);
+    writeFileSync(join(webDir, `${BUNDLE}.br`), brotliCompressSync('compressed at build time'));
     writeFileSync(join(webDir, '.env'), 'secret');
     writeFileSync(join(root, 'outside.txt'), 'secret');
     return testApp({ webDir });
@@ -83,6 +84,15 @@ describe('the web build', () => {
     const response = await app.inject({ url: BUNDLE, headers: { 'accept-encoding': 'gzip' } });
     expect(gunzipSync(response.rawPayload).toString()).toBe(script);
     expect(response.headers['cache-control']).toContain('immutable');
+  });
+
+  test("sends the build's own Brotli copy to a browser that takes it", async () => {
+    const { app } = await withWeb();
+    const { rawPayload, headers } = await app.inject({ url: BUNDLE, headers: { 'accept-encoding': 'gzip, br' } });
+    expect(brotliDecompressSync(rawPayload).toString()).toBe('compressed at build time');
+    expect(headers['content-type']).toContain('javascript');
+    expect(headers['cache-control']).toContain('immutable');
+    expect(headers.vary).toMatch(/accept-encoding/i);
   });
 
   test('never stands in for a missing file, route or photo', async () => {

@@ -10,10 +10,12 @@ const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 export async function webRoutes(app: FastifyInstance, { webDir }: { webDir?: string }): Promise<void> {
   if (webDir) {
     await app.register(compress, { globalDecompression: false });
-    await app.register(serveStatic, { root: webDir, dotfiles: 'ignore', schemaHide: true });
+    // `npm run build:web` leaves a Brotli copy beside the bundle. Any other file is compressed as it is sent.
+    await app.register(serveStatic, { root: webDir, dotfiles: 'ignore', schemaHide: true, preCompressed: true });
     app.addHook('onSend', async (request, reply) => {
       const hashed = reply.statusCode === 200 && HASHED_FILE.test(request.url);
       if (hashed) reply.header('cache-control', 'public, max-age=31536000, immutable');
+      if (reply.hasHeader('content-encoding')) reply.header('vary', 'accept-encoding');
     });
   }
 
