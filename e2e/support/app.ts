@@ -42,7 +42,7 @@ export async function pickStartPlace(page: Page, query: string) {
 
 export async function tapBuild(page: Page) {
   await button(page, 'Build').click();
-  await expect(page.getByTestId('timeline')).toBeVisible();
+  await expect(page.getByTestId('timeline')).toHaveAttribute('aria-busy', 'false');
 }
 
 export async function buildCourse(

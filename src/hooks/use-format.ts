@@ -1,5 +1,4 @@
 import { languageSchema } from '@kfan/core';
-import { useTranslation } from 'react-i18next';
 import { createFormat, type Format } from '@/lib/format';
 import { i18n } from '@/locales';
 import { useSettings, type Settings } from '@/store/use-settings';
@@ -15,7 +14,8 @@ function formatFor(language: string, units: Settings['units']): Format {
 
 /** Names, dates, durations and distances in the fan's language and units. */
 export function useFormat(): Format {
-  const { language } = useTranslation().i18n;
+  // Until the fan has chosen, it is the device's.
+  const language = useSettings((settings) => settings.language ?? i18n.language);
   const units = useSettings((settings) => settings.units);
   return formatFor(language, units);
 }

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { photoAddress } from '@/services/backend-url';
 import { downloadFile, listFolder, removeFile, removeFolder } from './files';
 import { isOnline } from './network';
-import { missingPhotos, savedCourses } from './saved-courses';
+import { missingPhotos, savedCourses, savedOutlines } from './saved-courses';
 
 export const COURSE_PHOTO_FOLDER = 'courses';
 const DOWNLOAD_TIMEOUT_MS = 60_000;
@@ -45,7 +45,7 @@ export async function downloadCoursePhotos(id: string): Promise<void> {
 }
 
 export async function retryMissingPhotos(): Promise<void> {
-  for (const saved of savedCourses.all()) {
+  for (const saved of savedOutlines.all()) {
     if (missingPhotos(saved).length > 0) await downloadCoursePhotos(saved.id);
   }
 }

@@ -37,6 +37,7 @@ function dateFormat(language: Language, options: Intl.DateTimeFormatOptions): (d
 export function createFormat(t: TFunction, language: Language, units: Settings['units']): Format {
   const date = dateFormat(language, { weekday: 'short', month: 'short', day: 'numeric' });
   const tenths = (value: number): string => value.toLocaleString(language, { maximumFractionDigits: 1 });
+  const currencies: Record<string, Intl.NumberFormat> = {};
   const name = (names: Names): string => placeName(names, language);
 
   return {
@@ -64,6 +65,7 @@ export function createFormat(t: TFunction, language: Language, units: Settings['
         ? t('units.m', { value: Math.round(metres) })
         : t('units.ft', { value: Math.round(metres / METRES_PER_FOOT) });
     },
-    money: (amount, currency) => amount.toLocaleString(language, { style: 'currency', currency }),
+    money: (amount, currency) =>
+      (currencies[currency] ??= new Intl.NumberFormat(language, { style: 'currency', currency })).format(amount),
   };
 }

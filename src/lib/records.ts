@@ -10,18 +10,23 @@ export const storage = createMMKV({ id: 'kfan', recoveryStrategy: 'recover-on-er
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 
+export type RecordList<T> = {
+  /** The same array until something changes. */
+  all: () => T[];
+  subscribe: (listener: () => void) => () => void;
+};
+
 /** One kind of stored record, each under its own key, `KIND/ID`. */
-export type Records<T> = {
+export type Records<T> = RecordList<T> & {
   /** Every stored id, also of records that only a newer release can read. */
   ids: () => string[];
   get: (id: string) => T | undefined;
-  /** The same array until something changes. */
-  all: () => T[];
+  /** Every record, checked only as far as `part` goes. For large records that is several times quicker than `all`. */
+  outlines: <Part>(part: z.ZodType<Part>) => RecordList<T | Part>;
   /** Throws when the disk is full, and the earlier record stays. */
   put: (record: T) => void;
   remove: (id: string) => void;
   clear: () => void;
-  subscribe: (listener: () => void) => () => void;
 };
 
 /** Keeps a damaged record's text under another key. On a full disk it stays where it is. */
@@ -48,25 +53,45 @@ export function createRecords<T extends { id: string }>(kind: string, schema: z.
   const prefix = `${kind}/`;
   const parsed = new Map<string, T | undefined>();
   const listeners = new Set<() => void>();
-  let everything: T[] | undefined;
 
   const keysUnder = (start: string): string[] => storage.getAllKeys().filter((key) => key.startsWith(start));
   const ids = (): string[] => keysUnder(prefix).map((key) => key.slice(prefix.length));
 
-  function get(id: string): T | undefined {
-    if (!parsed.has(id)) parsed.set(id, read(prefix + id, schema));
-    return parsed.get(id);
+  const changed = (): void => listeners.forEach((listener) => listener());
+
+  function subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
   }
 
-  function changed(): void {
-    everything = undefined;
-    listeners.forEach((listener) => listener());
+  function get(id: string): T | undefined {
+    if (parsed.has(id)) return parsed.get(id);
+    const stored = storage.contains(prefix + id);
+    const record = read(prefix + id, schema);
+    parsed.set(id, record);
+    // Its outline may have been sound, and listed. This can run during a render, so the listeners hear just after.
+    if (stored && !record) void Promise.resolve().then(changed);
+    return record;
+  }
+
+  function listOf<Entry>(entryOf: (id: string) => Entry | undefined): RecordList<Entry> {
+    let entries: Entry[] | undefined;
+    subscribe(() => (entries = undefined));
+    return { subscribe, all: () => (entries ??= ids().flatMap((id) => entryOf(id) ?? [])) };
   }
 
   return {
+    ...listOf(get),
     ids,
     get,
-    all: () => (everything ??= ids().flatMap((id) => get(id) ?? [])),
+    outlines<Part>(part: z.ZodType<Part>) {
+      const parts = new Map<string, Part | undefined>();
+      return listOf<T | Part>((id) => {
+        if (parsed.has(id)) return parsed.get(id);
+        if (!parts.has(id)) parts.set(id, read(prefix + id, part));
+        return parts.get(id);
+      });
+    },
     put(record) {
       storage.set(prefix + record.id, JSON.stringify({ version: FORMAT_VERSION, data: schema.parse(record) }));
       parsed.set(record.id, record);
@@ -81,10 +106,6 @@ export function createRecords<T extends { id: string }>(kind: string, schema: z.
       [...keysUnder(prefix), ...keysUnder(SET_ASIDE + prefix)].forEach((key) => storage.remove(key));
       parsed.clear();
       changed();
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
     },
   };
 }

@@ -2,20 +2,33 @@ import { catalogue, cityById, cityOf } from '../catalogue';
 import type { StartPlace, Title } from '../model/catalogue';
 import { createMatcher } from './matcher';
 
-let titles: ((query: string) => Title[]) | undefined;
-let startPlaces: ((query: string) => StartPlace[]) | undefined;
+type Matcher<T> = (query: string) => T[];
 
-/** Titles by name in any language, alias or city, best first. A blank query gives them all. */
-export function searchTitles(query: string): Title[] {
-  titles ??= createMatcher(catalogue.titles, (title) => ({
+let titles: Matcher<Title> | undefined;
+let startPlaces: Matcher<StartPlace> | undefined;
+
+const isBlank = (query: string): boolean => query.trim() === '';
+
+function titleMatcher(): Matcher<Title> {
+  return (titles ??= createMatcher(catalogue.titles, (title) => ({
     names: Object.values(title.names),
     aliases: title.aliases,
     places: Object.values(cityOf(title).names),
-  }));
-  return titles(query);
+  })));
+}
+
+/** Builds the index that the first search would otherwise wait for. */
+export function prepareTitleSearch(): void {
+  titleMatcher();
+}
+
+/** Titles by name in any language, alias or city, best first. A blank query gives them all. */
+export function searchTitles(query: string): Title[] {
+  return isBlank(query) ? catalogue.titles : titleMatcher()(query);
 }
 
 export function searchStartPlaces(query: string): StartPlace[] {
+  if (isBlank(query)) return catalogue.startPlaces;
   startPlaces ??= createMatcher(catalogue.startPlaces, (place) => ({
     names: Object.values(place.names),
     aliases: place.aliases,

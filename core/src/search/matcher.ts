@@ -76,7 +76,6 @@ export function createMatcher<T>(items: T[], termsOf: (item: T) => Terms): (quer
   }
 
   return (query) => {
-    if (query.trim() === '') return items;
     const words = query.slice(0, MAX_QUERY_LENGTH).split(/\s+/).map(fold).filter(Boolean);
     if (words.length === 0) return [];
     const whole = find(words.join(''));

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import Grid from 'lucide-react-native/icons/grid-2x2-plus';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
 import { TabPage, useTabListPadding } from '@/components/ui/page';
 import { useRecords } from '@/hooks/use-records';
 import { cards, newestFirst } from '@/lib/cards';
@@ -27,12 +27,10 @@ export function CardsScreen(): ReactElement {
       <View px={PAGE_GUTTER} pb={10}>
         <Button tone="soft" icon={Grid} label={t('fourCut.title')} onPress={() => router.push('/four-cut')} />
       </View>
-      <FlashList
+      <List
         data={all}
         numColumns={Math.max(2, Math.floor(Math.min(width, PAGE_WIDTH) / TILE_WIDTH))}
-        keyExtractor={(card) => card.id}
         renderItem={({ item }) => <CardTile card={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...padding, paddingHorizontal: PAGE_GUTTER - TILE_MARGIN }}
         ListEmptyComponent={<EmptyState icon={Images} title={t('cards.empty')} hint={t('cards.emptyHint')} />}
       />

@@ -1,6 +1,6 @@
 import type { BusOption, RateTable } from '@kfan/core';
 import { XStack } from '@tamagui/stacks';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Line } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
@@ -10,7 +10,7 @@ import { fareText } from '@/lib/fares';
 
 type Props = { bus: BusOption; courseDate: string; rate?: RateTable };
 
-export function BusCard({ bus, courseDate, rate }: Props): ReactElement {
+export const BusCard = memo(function BusCard({ bus, courseDate, rate }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const route = `${format.name(bus.fromNames)} → ${format.name(bus.toNames)}`;
@@ -36,4 +36,4 @@ export function BusCard({ bus, courseDate, rate }: Props): ReactElement {
       {bus.date !== courseDate && <Line text={t('journey.timetable', { date: format.date(bus.date) })} />}
     </Panel>
   );
-}
+});

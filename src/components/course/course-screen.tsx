@@ -65,9 +65,10 @@ export function CourseScreen({ course, saved }: { course: Course; saved?: SavedC
         course={course}
         photoFiles={saved?.photoFiles}
         onOpen={(sheet, order) => sheets.current?.open(sheet, order)}
-      />
-      <Txt kind="small">{t('course.estimates')}</Txt>
-      <GettingThere course={course} rate={rate} />
+      >
+        <Txt kind="small">{t('course.estimates')}</Txt>
+        <GettingThere course={course} rate={rate} />
+      </Timeline>
       <StopSheets ref={sheets} course={course} />
       <ConfirmSheet
         open={awaitingConsent !== undefined}

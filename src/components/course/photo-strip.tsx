@@ -1,6 +1,6 @@
 import type { Photo, StopPlace } from '@kfan/core';
 import { View } from '@tamagui/core';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { memo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { CornerLabel } from '@/components/ui/corner-label';
@@ -8,6 +8,9 @@ import { DrawnCover } from '@/components/ui/drawn-cover';
 import { creditOf, PlacePhoto, ShortCredit } from '@/components/ui/place-photo';
 import { useFormat } from '@/hooks/use-format';
 import type { SavedCourse } from '@/lib/saved-courses';
+
+/** Later photos are not fetched until the fan swipes. */
+const PHOTOS_BEFORE_SWIPE = 3;
 
 export type PhotoFiles = SavedCourse['photoFiles'] | undefined;
 type Pictured = Pick<StopPlace, 'refId' | 'kind' | 'names' | 'photos'>;
@@ -28,15 +31,28 @@ export function Thumbnail({ place, photoFiles, size = 64 }: Props & { size?: num
   );
 }
 
+type SlideProps = { photo: Photo; path?: string; name: string; position?: string; onFail: (source: string) => void };
+
+const Slide = memo(function Slide({ photo, path, name, position, onFail }: SlideProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PlacePhoto photo={photo} path={path} alt={name} onFail={() => onFail(path ?? photo.url)}>
+      {position && <CornerLabel corner="topLeft" text={position} />}
+      <CornerLabel corner="bottomLeft" text={name} detail={creditOf(photo, t)} />
+    </PlacePhoto>
+  );
+});
+
 /** A place's photos, one to a swipe, each labelled with the name and credit. The children sit at the top right. */
 export function PhotoStrip({ place, photoFiles, children }: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslation();
   const name = useFormat().name(place.names);
   const [width, setWidth] = useState(0);
+  const [swiped, setSwiped] = useState(false);
   const [failed, setFailed] = useState<string[]>([]);
-  const sourceOf = ({ url }: Photo): string => photoFiles?.[url] ?? url;
-  const photos = place.photos.filter((photo) => !failed.includes(sourceOf(photo)));
+  const photos = place.photos.filter(({ url }) => !failed.includes(photoFiles?.[url] ?? url));
   const height = photos.length > 0 ? 168 : 96;
+  const fail = (source: string): void => setFailed((sources) => [...sources, source]);
 
   return (
     <View height={height}>
@@ -49,26 +65,30 @@ export function PhotoStrip({ place, photoFiles, children }: PropsWithChildren<Pr
           tabIndex={0}
           aria-label={t('photos.strip', { name })}
           showsHorizontalScrollIndicator={false}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          // In a browser, a screen behind another has no width.
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+          onScroll={() => setSwiped(true)}
         >
           {photos.map((photo, index) => (
             <View key={photo.url} width={width} height={height}>
-              <PlacePhoto
-                photo={photo}
-                path={photoFiles?.[photo.url]}
-                alt={name}
-                onFail={() => setFailed((sources) => [...sources, sourceOf(photo)])}
-              >
-                {photos.length > 1 && <CornerLabel corner="topLeft" text={`${index + 1}/${photos.length}`} />}
-                <CornerLabel corner="bottomLeft" text={name} detail={creditOf(photo, t)} />
-              </PlacePhoto>
+              {(swiped || index < PHOTOS_BEFORE_SWIPE) && (
+                <Slide
+                  photo={photo}
+                  path={photoFiles?.[photo.url]}
+                  name={name}
+                  position={photos.length > 1 ? `${index + 1}/${photos.length}` : undefined}
+                  onFail={fail}
+                />
+              )}
             </View>
           ))}
         </ScrollView>
       )}
-      <View position="absolute" t={4} r={4}>
-        {children}
-      </View>
+      {children ? (
+        <View position="absolute" t={4} r={4}>
+          {children}
+        </View>
+      ) : null}
     </View>
   );
 }

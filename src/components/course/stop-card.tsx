@@ -4,7 +4,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddPhotoButton } from '@/components/add-photo/add-photo-button';
 import { StampButton } from '@/components/stamp/stamp-button';
@@ -24,45 +24,83 @@ export type StopSheet = 'swap' | 'address' | 'stay';
 
 type Props = { course: Course; stop: Stop; photoFiles: PhotoFiles; onOpen: (sheet: StopSheet, order: number) => void };
 
-/** A stop's photos, facts and actions. */
-export function StopCard({ course, stop, photoFiles, onOpen }: Props): ReactElement {
-  const { order, names, photos, kind, refId, suggestedStayMin = 0 } = stop;
+// An edit gives every stop new times. The parts below take only what they show, so it redraws few of them.
+
+type PhotosProps = Pick<Stop, 'refId' | 'kind' | 'names' | 'photos'> & Pick<Props, 'photoFiles'>;
+
+const StopPhotos = memo(function StopPhotos({ photoFiles, ...place }: PhotosProps): ReactElement {
+  return (
+    <PhotoStrip place={place} photoFiles={photoFiles}>
+      {place.kind === 'fanspot' && <AddPhotoButton spotId={place.refId} />}
+    </PhotoStrip>
+  );
+});
+
+type FactsProps = Pick<Stop, 'names' | 'note' | 'cautions' | 'closed'> & { hours: string };
+
+const StopFacts = memo(function StopFacts({ names, note, hours, cautions, closed }: FactsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const name = format.name(names);
+  return (
+    <>
+      <PlaceName names={names} kind="heading" />
+      {note && <Txt>{format.text(note)}</Txt>}
+      <Line icon={Clock} text={hours} />
+      {cautions && <Cautions cautions={cautions} />}
+      {closed && <Notice text={t('course.closedStop')} />}
+    </>
+  );
+});
+
+type ButtonsProps = Pick<Props, 'onOpen'> & { order: number; name: string; swappable: boolean };
+
+const SheetButtons = memo(function SheetButtons({ order, name, swappable, onOpen }: ButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button
+        small
+        tone="quiet"
+        icon={Navigation}
+        label={t('course.address')}
+        spoken={t('course.addressOf', { name })}
+        onPress={() => onOpen('address', order)}
+      />
+      <Button
+        small
+        tone="quiet"
+        icon={ArrowLeftRight}
+        label={t('swap.action')}
+        spoken={t('swap.title', { name })}
+        disabled={!swappable}
+        onPress={() => onOpen('swap', order)}
+      />
+    </>
+  );
+});
+
+/** A stop's photos, facts and actions. */
+export function StopCard({ course, stop, photoFiles, onOpen }: Props): ReactElement {
+  const { order, names, photos, kind, refId, note, cautions, closed, suggestedStayMin = 0 } = stop;
+  const { t } = useTranslation();
+  const format = useFormat();
   const fanSpot = kind === 'fanspot';
   const swappable = canSwap(course, stop);
 
   return (
     <Panel overflow="hidden" borderWidth={fanSpot ? 2 : 0} borderColor="$pink">
-      <PhotoStrip place={{ refId, kind, names, photos }} photoFiles={photoFiles}>
-        {fanSpot && <AddPhotoButton spotId={refId} />}
-      </PhotoStrip>
+      <StopPhotos key={refId} refId={refId} kind={kind} names={names} photos={photos} photoFiles={photoFiles} />
       <YStack px={12} pt={12} pb={8} gap={6}>
-        <PlaceName names={names} kind="heading" />
-        {stop.note && <Txt>{format.text(stop.note)}</Txt>}
-        <Line icon={Clock} text={hoursText(stop, course.date, t)} />
-        <Cautions cautions={stop.cautions} />
-        {stop.closed && <Notice text={t('course.closedStop')} />}
+        <StopFacts
+          names={names}
+          note={note}
+          hours={hoursText(stop, course.date, t)}
+          cautions={cautions}
+          closed={closed}
+        />
         <XStack flexWrap="wrap" columnGap={6}>
-          {fanSpot && <StampButton course={course} stop={stop} />}
-          <Button
-            small
-            tone="quiet"
-            icon={Navigation}
-            label={t('course.address')}
-            spoken={t('course.addressOf', { name })}
-            onPress={() => onOpen('address', order)}
-          />
-          <Button
-            small
-            tone="quiet"
-            icon={ArrowLeftRight}
-            label={t('swap.action')}
-            spoken={t('swap.title', { name })}
-            disabled={!swappable}
-            onPress={() => onOpen('swap', order)}
-          />
+          {fanSpot && <StampButton key={refId} course={course} stop={stop} />}
+          <SheetButtons order={order} name={format.name(names)} swappable={swappable} onOpen={onOpen} />
           {suggestedStayMin > stop.stayMin && (
             <Button
               small

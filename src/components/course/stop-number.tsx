@@ -5,15 +5,11 @@ import { Txt } from '@/components/ui/txt';
 
 export const NUMBER_SIZE = 28;
 
+type Props = Pick<Stop, 'order' | 'kind'> & { size?: number };
+
 /** A stop's number, the same on the timeline and the map: pink for a fan spot. */
-export function StopNumber({
-  stop,
-  size = NUMBER_SIZE,
-}: {
-  stop: Pick<Stop, 'order' | 'kind'>;
-  size?: number;
-}): ReactElement {
-  const fanSpot = stop.kind === 'fanspot';
+export function StopNumber({ order, kind, size = NUMBER_SIZE }: Props): ReactElement {
+  const fanSpot = kind === 'fanspot';
   return (
     <View
       width={size}
@@ -33,7 +29,7 @@ export function StopNumber({
         color={fanSpot ? '$onAccent' : '$card'}
         allowFontScaling={false}
       >
-        {stop.order}
+        {order}
       </Txt>
     </View>
   );

@@ -7,12 +7,13 @@ import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
 import { useFormat } from '@/hooks/use-format';
+import { useGradualCount } from '@/hooks/use-gradual-count';
 import { useNow } from '@/hooks/use-now';
 import { progressAt, type Progress } from '@/lib/progress';
 import { categoryText, legText } from '@/lib/stop-text';
@@ -21,6 +22,8 @@ import { StopCard, type StopSheet } from './stop-card';
 import { NUMBER_SIZE, StopNumber } from './stop-number';
 
 const RAIL_GAP = 8;
+/** What a phone has room for under the summary. */
+const STOPS_IN_VIEW = 1;
 
 /** A step between stops, on the rail. */
 function Step({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
@@ -36,15 +39,33 @@ function Step({ icon, text }: { icon: LucideIcon; text: string }): ReactElement 
   );
 }
 
-type HeadingProps = { stop: Stop; state?: Progress['state']; onStay: () => void };
+type Props = { course: Course; photoFiles: PhotoFiles; onOpen: (sheet: StopSheet, order: number) => void };
 
-function StopHeading({ stop, state, onStay }: HeadingProps): ReactElement {
+type StayProps = Pick<Stop, 'order' | 'names' | 'stayMin'> & Pick<Props, 'onOpen'>;
+
+const StayButton = memo(function StayButton({ order, names, stayMin, onOpen }: StayProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const duration = format.duration(stop.stayMin);
+  const duration = format.duration(stayMin);
+  return (
+    <Button
+      small
+      tone="raised"
+      icon={Timer}
+      label={duration}
+      spoken={`${t('stay.title', { name: format.name(names) })}: ${duration}`}
+      onPress={() => onOpen('stay', order)}
+    />
+  );
+});
+
+type StopProps = Props & { stop: Stop; state?: Progress['state'] };
+
+function StopHeading({ stop, state, onOpen }: Omit<StopProps, 'course' | 'photoFiles'>): ReactElement {
+  const { t } = useTranslation();
   return (
     <XStack items="center" gap={RAIL_GAP} pb={4}>
-      <StopNumber stop={stop} />
+      <StopNumber order={stop.order} kind={stop.kind} />
       <XStack flex={1} flexWrap="wrap" items="center" columnGap={8}>
         <Txt testID="arrive" kind="page" fontSize={20} lineHeight={26} color={stop.closed ? '$warning' : '$color'}>
           {stop.arrive}
@@ -58,53 +79,66 @@ function StopHeading({ stop, state, onStay }: HeadingProps): ReactElement {
           {categoryText(stop, t)}
         </Txt>
       </XStack>
-      <Button
-        small
-        tone="raised"
-        icon={Timer}
-        label={duration}
-        spoken={`${t('stay.title', { name: format.name(stop.names) })}: ${duration}`}
-        onPress={onStay}
-      />
+      <StayButton order={stop.order} names={stop.names} stayMin={stop.stayMin} onOpen={onOpen} />
     </XStack>
   );
 }
 
-type Props = { course: Course; photoFiles: PhotoFiles; onOpen: (sheet: StopSheet, order: number) => void };
+/** A stop, with the wait before it and the way on from it. */
+const TimelineStop = memo(function TimelineStop({ course, stop, state, photoFiles, onOpen }: StopProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const leg = legText(stop, course.stops[stop.order], t);
+  return (
+    <YStack testID="stop">
+      {stop.waitMin > 0 && (
+        <Step icon={Hourglass} text={t('course.wait', { duration: format.duration(stop.waitMin) })} />
+      )}
+      <StopHeading stop={stop} state={state} onOpen={onOpen} />
+      <View ml={NUMBER_SIZE + RAIL_GAP} mb={4}>
+        <StopCard course={course} stop={stop} photoFiles={photoFiles} onOpen={onOpen} />
+      </View>
+      {leg && <Step icon={stop.travelMode === 'walk' ? Footprints : BusFront} text={leg} />}
+    </YStack>
+  );
+});
 
-export function Timeline({ course, photoFiles, onOpen }: Props): ReactElement {
+/** The day's stops, drawn from the top down. The children follow the last. */
+export function Timeline({ course, photoFiles, onOpen, children }: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const progress = progressAt(course, useNow());
   const terminal = format.name(course.terminal.names);
+  const drawn = useGradualCount(course.stops.length + 1, STOPS_IN_VIEW);
+  const whole = drawn > course.stops.length;
 
   return (
-    <YStack testID="timeline">
-      <View position="absolute" t={20} b={20} l={NUMBER_SIZE / 2 - 1} width={2} bg="$line" />
-      <Step
-        icon={Flag}
-        text={t('course.fromTerminal', { duration: format.duration(course.fromTerminalMin), terminal })}
-      />
-      {course.stops.map((stop, index) => {
-        const leg = legText(stop, course.stops[index + 1], t);
-        return (
-          <YStack key={stop.refId} testID="stop">
-            {stop.waitMin > 0 && (
-              <Step icon={Hourglass} text={t('course.wait', { duration: format.duration(stop.waitMin) })} />
-            )}
-            <StopHeading
-              stop={stop}
-              state={progress?.order === stop.order ? progress.state : undefined}
-              onStay={() => onOpen('stay', stop.order)}
-            />
-            <View ml={NUMBER_SIZE + RAIL_GAP} mb={4}>
-              <StopCard course={course} stop={stop} photoFiles={photoFiles} onOpen={onOpen} />
-            </View>
-            {leg && <Step icon={stop.travelMode === 'walk' ? Footprints : BusFront} text={leg} />}
-          </YStack>
-        );
-      })}
-      <Step icon={Flag} text={t('course.toTerminal', { duration: format.duration(course.toTerminalMin), terminal })} />
-    </YStack>
+    <>
+      <YStack testID="timeline" aria-busy={!whole}>
+        <View position="absolute" t={20} b={20} l={NUMBER_SIZE / 2 - 1} width={2} bg="$line" />
+        <Step
+          icon={Flag}
+          text={t('course.fromTerminal', { duration: format.duration(course.fromTerminalMin), terminal })}
+        />
+        {course.stops.slice(0, drawn).map((stop) => (
+          // By order, since it is quicker to change a swapped stop's card than to make another.
+          <TimelineStop
+            key={stop.order}
+            course={course}
+            stop={stop}
+            state={progress?.order === stop.order ? progress.state : undefined}
+            photoFiles={photoFiles}
+            onOpen={onOpen}
+          />
+        ))}
+        {whole && (
+          <Step
+            icon={Flag}
+            text={t('course.toTerminal', { duration: format.duration(course.toTerminalMin), terminal })}
+          />
+        )}
+      </YStack>
+      {whole && children}
+    </>
   );
 }

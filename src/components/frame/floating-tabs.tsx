@@ -1,12 +1,11 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
-import { TabList, Tabs, TabSlot, TabTrigger, type TabTriggerSlotProps } from 'expo-router/ui';
-import type { LucideIcon } from 'lucide-react-native';
+import { TabSlot, useTabsWithTriggers, useTabTrigger } from 'expo-router/ui';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Compass from 'lucide-react-native/icons/compass';
 import Images from 'lucide-react-native/icons/images';
 import Route from 'lucide-react-native/icons/route';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glass } from '@/components/ui/glass';
@@ -21,9 +20,11 @@ const DESTINATIONS = [
   { name: 'cards', href: '/cards', icon: Images },
 ] as const;
 
-type DestinationProps = TabTriggerSlotProps & { icon: LucideIcon; label: string };
+const TRIGGERS = DESTINATIONS.map(({ name, href }) => ({ type: 'internal' as const, name, href }));
 
-function Destination({ icon, label, isFocused, onPress }: DestinationProps): ReactElement {
+function Destination({ name, icon }: (typeof DESTINATIONS)[number]): ReactElement {
+  const { t } = useTranslation();
+  const { isFocused, onPress } = useTabTrigger({ name }).triggerProps;
   const color = isFocused ? 'accent' : 'muted';
   return (
     <Tap
@@ -34,35 +35,36 @@ function Destination({ icon, label, isFocused, onPress }: DestinationProps): Rea
     >
       <Icon of={icon} size={24} color={color} />
       <Txt kind="tiny" color={`$${color}`} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {label}
+        {t(`tabs.${name}`)}
       </Txt>
     </Tap>
   );
 }
 
-/** The four tabs, under a floating pill. */
-export function FloatingTabs(): ReactElement {
-  const { t } = useTranslation();
+const TabBar = memo(function TabBar(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Tabs style={{ flex: 1 }}>
+    <View position="absolute" b={bottom + 12} width="100%" maxW={480} px={12} self="center">
+      <Glass>
+        <XStack role="tablist" px={8}>
+          {DESTINATIONS.map((destination) => (
+            <Destination key={destination.name} {...destination} />
+          ))}
+        </XStack>
+      </Glass>
+    </View>
+  );
+});
+
+/** The four tabs, under a floating pill. */
+export function FloatingTabs(): ReactElement {
+  // NavigationContent keeps its identity while the state inside it changes, so its element must not be reused.
+  'use no memo';
+  const { NavigationContent } = useTabsWithTriggers({ triggers: TRIGGERS });
+  return (
+    <NavigationContent>
       <TabSlot style={{ flex: 1 }} />
-      <TabList style={{ display: 'none' }}>
-        {DESTINATIONS.map(({ name, href }) => (
-          <TabTrigger key={name} name={name} href={href} />
-        ))}
-      </TabList>
-      <View position="absolute" b={bottom + 12} width="100%" maxW={480} px={12} self="center">
-        <Glass>
-          <XStack role="tablist" px={8}>
-            {DESTINATIONS.map(({ name, icon }) => (
-              <TabTrigger key={name} name={name} asChild>
-                <Destination icon={icon} label={t(`tabs.${name}`)} />
-              </TabTrigger>
-            ))}
-          </XStack>
-        </Glass>
-      </View>
-    </Tabs>
+      <TabBar />
+    </NavigationContent>
   );
 }

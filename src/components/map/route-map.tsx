@@ -55,7 +55,7 @@ function GoogleRoute({ stops, margin, selected, onSelect }: RouteViewProps): Rea
             onPress={() => onSelect?.(stop.order)}
           >
             <View width={TOUCH_SIZE} height={TOUCH_SIZE} items="center" justify="center">
-              <StopNumber stop={stop} size={stop.order === selected ? TOUCH_SIZE : 32} />
+              <StopNumber order={stop.order} kind={stop.kind} size={stop.order === selected ? TOUCH_SIZE : 32} />
             </View>
           </Marker>
         ))}

@@ -3,6 +3,7 @@ import { useTheme, View } from '@tamagui/core';
 import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View as MeasuredView } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { NUMBER_SIZE, StopNumber } from '@/components/course/stop-number';
 import { Tap } from '@/components/ui/tap';
@@ -24,6 +25,8 @@ export type RouteViewProps = {
   /** Without it, the pins are only a picture. */
   onSelect?: (order: number) => void;
 };
+
+type Size = { width: number; height: number };
 
 const segment = (from: Pixel, to: Pixel): string => `M${from.x} ${from.y}L${to.x} ${to.y}`;
 
@@ -57,12 +60,10 @@ function ScaleBar({ metresPerPixel, bottom }: { metresPerPixel: number; bottom: 
   );
 }
 
-/** The route drawn by the app itself, with no tiles: a solid line for a ride, dots for a walk. It fills its parent. */
-export function RouteSketch({ stops, margin, selected, onSelect }: RouteViewProps): ReactElement {
+function Drawing({ stops, margin, selected, onSelect, width, height }: RouteViewProps & Size): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const theme = useTheme();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const { places, pins, metresPerPixel } = layOutRoute(
     stops,
     { width, height, margin },
@@ -74,51 +75,55 @@ export function RouteSketch({ stops, margin, selected, onSelect }: RouteViewProp
   const box = onSelect ? TOUCH_SIZE : SMALL_PIN;
 
   return (
-    <View
-      testID="route-sketch"
-      flex={1}
-      bg="$accentSoft"
-      overflow="hidden"
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-    >
-      {width > 0 && (
-        <>
-          <View position="absolute" inset={0} aria-hidden>
-            <Svg width={width} height={height}>
-              <Path d={gridPath(width, height)} stroke={theme.pink.val} strokeOpacity={0.16} />
-              <Path d={legs('bus')} {...line} />
-              <Path d={legs('walk')} {...line} strokeDasharray="0.1 8" />
-              {/* A pin that had to move aside points back to its place. */}
-              {onSelect && (
-                <Path
-                  d={pins.map((pin, index) => segment(pin, places[index] ?? pin)).join('')}
-                  stroke={theme.muted.val}
-                />
-              )}
-            </Svg>
+    <>
+      <View position="absolute" inset={0} aria-hidden>
+        <Svg width={width} height={height}>
+          <Path d={gridPath(width, height)} stroke={theme.pink.val} strokeOpacity={0.16} />
+          <Path d={legs('bus')} {...line} />
+          <Path d={legs('walk')} {...line} strokeDasharray="0.1 8" />
+          {/* A pin that had to move aside points back to its place. */}
+          {onSelect && (
+            <Path d={pins.map((pin, index) => segment(pin, places[index] ?? pin)).join('')} stroke={theme.muted.val} />
+          )}
+        </Svg>
+      </View>
+      {stops.map((stop, index) => {
+        const { x, y } = pins[index] ?? { x: 0, y: 0 };
+        const chosen = stop.order === selected;
+        return (
+          <View key={stop.refId} position="absolute" style={{ left: x - box / 2, top: y - box / 2 }}>
+            {onSelect ? (
+              <Tap
+                aria-label={t('map.pin', { order: stop.order, name: format.name(stop.names) })}
+                onPress={() => onSelect(stop.order)}
+                style={{ alignItems: 'center' }}
+              >
+                <StopNumber order={stop.order} kind={stop.kind} size={chosen ? TOUCH_SIZE : NUMBER_SIZE + 4} />
+              </Tap>
+            ) : (
+              <StopNumber order={stop.order} kind={stop.kind} size={SMALL_PIN} />
+            )}
           </View>
-          {stops.map((stop, index) => {
-            const { x, y } = pins[index] ?? { x: 0, y: 0 };
-            const chosen = stop.order === selected;
-            return (
-              <View key={stop.refId} position="absolute" style={{ left: x - box / 2, top: y - box / 2 }}>
-                {onSelect ? (
-                  <Tap
-                    aria-label={t('map.pin', { order: stop.order, name: format.name(stop.names) })}
-                    onPress={() => onSelect(stop.order)}
-                    style={{ alignItems: 'center' }}
-                  >
-                    <StopNumber stop={stop} size={chosen ? TOUCH_SIZE : NUMBER_SIZE + 4} />
-                  </Tap>
-                ) : (
-                  <StopNumber stop={stop} size={SMALL_PIN} />
-                )}
-              </View>
-            );
-          })}
-          {onSelect && <ScaleBar metresPerPixel={metresPerPixel} bottom={margin.bottom - 64} />}
-        </>
-      )}
-    </View>
+        );
+      })}
+      {onSelect && <ScaleBar metresPerPixel={metresPerPixel} bottom={margin.bottom - 64} />}
+    </>
+  );
+}
+
+/** The route drawn by the app itself, with no tiles: a solid line for a ride, dots for a walk. It fills its parent. */
+export function RouteSketch(props: RouteViewProps): ReactElement {
+  const theme = useTheme();
+  const [size, setSize] = useState<Size>();
+  // React Native's own View, since in a browser Tamagui's would measure itself again every few frames.
+  return (
+    <MeasuredView
+      testID="route-sketch"
+      style={{ flex: 1, backgroundColor: theme.accentSoft.val, overflow: 'hidden' }}
+      // In a browser, a screen behind another has no size.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
+      {size && <Drawing {...props} width={size.width} height={size.height} />}
+    </MeasuredView>
   );
 }

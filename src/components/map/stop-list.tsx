@@ -38,7 +38,7 @@ export function StopList({ stops, selected, onSelect }: Props): ReactElement {
             rounded={14}
             bg={stop.order === selected ? '$accentSoft' : 'transparent'}
           >
-            <StopNumber stop={stop} />
+            <StopNumber order={stop.order} kind={stop.kind} />
             <Txt kind="heading">{stop.arrive}</Txt>
             <YStack flex={1}>
               <Txt kind="row">{format.name(stop.names)}</Txt>

@@ -13,14 +13,15 @@ import { Panel } from '@/components/ui/panel';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { useFormat } from '@/hooks/use-format';
+import { useRecord } from '@/hooks/use-records';
 import { useStampCount } from '@/hooks/use-stamp-count';
-import type { SavedCourse } from '@/lib/saved-courses';
+import { savedCourses, type SavedCourse } from '@/lib/saved-courses';
 
 const SWIPE_WIDTH = 120;
 
 type Props = { saved: SavedCourse; onDelete: (saved: SavedCourse) => void };
 
-export function CourseRow({ saved, onDelete }: Props): ReactElement {
+function SwipeableRow({ saved, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const stamps = useStampCount(saved.id);
@@ -78,4 +79,10 @@ export function CourseRow({ saved, onDelete }: Props): ReactElement {
       </Panel>
     </ReanimatedSwipeable>
   );
+}
+
+/** A course is read in full only when its row comes near the screen. */
+export function CourseRow({ id, onDelete }: { id: string } & Pick<Props, 'onDelete'>): ReactElement | undefined {
+  const saved = useRecord(savedCourses, id);
+  return saved && <SwipeableRow saved={saved} onDelete={onDelete} />;
 }

@@ -1,5 +1,4 @@
 import { inKorea } from '@kfan/core';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
@@ -7,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
 import { TabPage, useTabListPadding } from '@/components/ui/page';
 import { useNow } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { savedCourses, upcomingFirst, type SavedCourse } from '@/lib/saved-courses';
+import { savedCourses, savedOutlines, upcomingFirst, type SavedCourse } from '@/lib/saved-courses';
 import { tryStoring } from '@/lib/try-storing';
 import { CourseRow } from './course-row';
 
@@ -19,7 +19,7 @@ const UNDO_MS = 8000;
 export function MyCoursesScreen(): ReactElement {
   const { t } = useTranslation();
   const padding = useTabListPadding();
-  const courses = upcomingFirst(useRecords(savedCourses), inKorea(useNow()).date);
+  const courses = upcomingFirst(useRecords(savedOutlines), inKorea(useNow()).date);
 
   function remove(saved: SavedCourse): void {
     savedCourses.remove(saved.id);
@@ -35,11 +35,9 @@ export function MyCoursesScreen(): ReactElement {
 
   return (
     <TabPage title={t('tabs.courses')}>
-      <FlashList
+      <List
         data={courses}
-        keyExtractor={(saved) => saved.id}
-        renderItem={({ item }) => <CourseRow saved={item} onDelete={remove} />}
-        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <CourseRow id={item.id} onDelete={remove} />}
         contentContainerStyle={padding}
         ListEmptyComponent={
           <EmptyState icon={Route} title={t('myCourses.empty')} hint={t('myCourses.emptyHint')}>

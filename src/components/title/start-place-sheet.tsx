@@ -1,5 +1,4 @@
 import { searchStartPlaces, type StartPlace } from '@kfan/core';
-import { FlashList } from '@shopify/flash-list';
 import { View } from '@tamagui/core';
 import Building from 'lucide-react-native/icons/building';
 import BusFront from 'lucide-react-native/icons/bus-front';
@@ -9,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/group';
+import { List } from '@/components/ui/list';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { useFormat } from '@/hooks/use-format';
@@ -27,12 +27,10 @@ function StartPlaceList({ onPick }: Pick<Props, 'onPick'>): ReactElement {
       <View px={PAGE_GUTTER} py={6}>
         <SearchField label={t('title.searchPlace')} value={query} onChange={setQuery} />
       </View>
-      <FlashList
+      <List
         data={searchStartPlaces(query)}
-        keyExtractor={(place) => place.id}
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: PAGE_GUTTER, paddingBottom: 24 }}
         ListEmptyComponent={<EmptyState icon={SearchX} title={t('title.noPlace')} hint={t('title.noPlaceHint')} />}
         renderItem={({ item }) => (

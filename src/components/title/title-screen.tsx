@@ -1,7 +1,6 @@
-import { cityOf, relatedTitles, spotsOf, startPlaceById, type Title } from '@kfan/core';
+import { cityOf, spotsOf, startPlaceById, type Title } from '@kfan/core';
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
-import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
@@ -12,7 +11,6 @@ import { PlaceName } from '@/components/course/place-name';
 import { TitleCover } from '@/components/discover/title-cover';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/failure-notice';
-import { Group, Row, Section } from '@/components/ui/group';
 import { Line, Notice } from '@/components/ui/notice';
 import { StackPage } from '@/components/ui/page';
 import { useBuild } from '@/hooks/use-build';
@@ -23,7 +21,7 @@ import { useOnline } from '@/lib/network';
 import { useSettings } from '@/store/use-settings';
 import { DayForm } from './day-form';
 import { ObstacleNotice } from './obstacle-notice';
-import { SpotCard } from './spot-card';
+import { TitleSpots } from './title-spots';
 
 function TitleHero({ title }: { title: Title }): ReactElement {
   const format = useFormat();
@@ -44,14 +42,12 @@ function TitleHero({ title }: { title: Title }): ReactElement {
 
 export function TitleScreen({ title }: { title: Title }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const online = useOnline();
   const build = useBuild();
   const startPlaceId = useSettings((settings) => settings.startPlaceId);
   const [picks, setPicks] = useState<Picks>({ length: 'half' });
   const choices = dayChoices(title, picks, useNow());
   const { length, date, startTime, obstacle } = choices;
-  const related = relatedTitles(title);
 
   const pick = (change: Partial<Picks>): void => setPicks({ ...picks, ...change });
   const start = (): void => build.start({ titleId: title.id, length, startPlaceId, date, startTime });
@@ -76,25 +72,7 @@ export function TitleScreen({ title }: { title: Title }): ReactElement {
     <StackPage title={t(`title.${title.type}`)} footer={footer}>
       <TitleHero title={title} />
       <DayForm choices={choices} startPlace={startPlaceById(startPlaceId)} onPick={pick} />
-      <Section title={t('title.spots')}>
-        {spotsOf(title).map((spot) => (
-          <SpotCard key={spot.id} spot={spot} />
-        ))}
-      </Section>
-      {related.length > 0 && (
-        <Section title={t('title.related')}>
-          <Group>
-            {related.map((other) => (
-              <Row
-                key={other.id}
-                title={format.text(other.names)}
-                description={format.text(cityOf(other).names)}
-                onPress={() => router.push(`/title/${other.id}`)}
-              />
-            ))}
-          </Group>
-        </Section>
-      )}
+      <TitleSpots title={title} />
     </StackPage>
   );
 }

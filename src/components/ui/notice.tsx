@@ -1,4 +1,3 @@
-import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
@@ -13,9 +12,7 @@ type LineProps = { text: string; icon?: LucideIcon; warning?: boolean };
 export function Line({ text, warning, icon = warning ? TriangleAlert : Info }: LineProps): ReactElement {
   return (
     <XStack gap={8} maxW="100%">
-      <View pt={2}>
-        <Icon of={icon} size={15} color={warning ? 'warning' : 'muted'} />
-      </View>
+      <Icon of={icon} size={15} color={warning ? 'warning' : 'muted'} marginTop={2} />
       <Txt fontSize={13} lineHeight={19} color={warning ? '$warning' : '$muted'} shrink={1}>
         {text}
       </Txt>

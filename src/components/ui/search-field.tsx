@@ -10,9 +10,9 @@ import { Glass } from './glass';
 import { Icon } from './icon';
 import { Tap } from './tap';
 
-type Props = { label: string; value: string; onChange: (value: string) => void };
+type Props = { label: string; value: string; onChange: (value: string) => void; onFocus?: () => void };
 
-export function SearchField({ label, value, onChange }: Props): ReactElement {
+export function SearchField({ label, value, onChange, onFocus }: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   return (
@@ -26,6 +26,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
           cursorColor={theme.accent.val}
           value={value}
           onChangeText={onChange}
+          onFocus={onFocus}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"

@@ -30,8 +30,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** A modal sheet. Keep it mounted and set `open`: on iOS, a sheet that is unmounted while presented stays up. */
-export function Sheet({ open, onClose, title, height = 0.6, list, children }: Props): ReactElement {
+function MountedSheet({ open, onClose, title, height = 0.6, list, children }: Props): ReactElement {
   const { t } = useTranslation();
   const sheet = useRef<TrueSheet>(null);
   const look = useSheetLook();
@@ -80,6 +79,16 @@ export function Sheet({ open, onClose, title, height = 0.6, list, children }: Pr
       {shown && (list ? children : padded)}
     </TrueSheet>
   );
+}
+
+/**
+ * A modal sheet, which costs nothing until it is first opened. Keep it mounted and set `open`: on iOS, a sheet that is
+ * unmounted while presented stays up.
+ */
+export function Sheet(props: Props): ReactElement | null {
+  const [wanted, setWanted] = useState(props.open);
+  if (props.open && !wanted) setWanted(true);
+  return wanted ? <MountedSheet {...props} /> : null;
 }
 
 type ConfirmProps = Pick<Props, 'open' | 'onClose' | 'title'> & { text: string; action: string; onConfirm: () => void };
