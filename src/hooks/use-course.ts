@@ -1,4 +1,6 @@
-import type { Course } from '@kfan/core';
+import type { Course, Photo } from '@kfan/core';
+import { useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { downloadCoursePhotos } from '@/lib/course-photos';
 import { savedCourses, storeCourse, type SavedCourse } from '@/lib/saved-courses';
 import { tryStoring } from '@/lib/try-storing';
@@ -11,6 +13,14 @@ export function useCourse(id: string): { course?: Course; saved?: SavedCourse } 
   const saved = useRecord(savedCourses, id);
   const draft = useDrafts((drafts) => drafts[id]);
   return { course: saved?.course ?? draft, saved };
+}
+
+/** The downloaded copies of some of a course's photos. It changes only when one of those does. */
+export function usePhotoFiles(courseId: string, photos: Photo[]): SavedCourse['photoFiles'] {
+  const pick = useShallow((files: SavedCourse['photoFiles'] = {}) =>
+    Object.fromEntries(Object.entries(files).filter(([url]) => photos.some((photo) => photo.url === url))),
+  );
+  return useSyncExternalStore(savedCourses.subscribe, () => pick(savedCourses.get(courseId)?.photoFiles));
 }
 
 /** Stores the course, then fetches its photos. On a full disk it tells the fan, changes nothing and answers false. */

@@ -61,11 +61,7 @@ export function CourseScreen({ course, saved }: { course: Course; saved?: SavedC
     <StackPage title={format.text(course.titleNames)} footer={footer}>
       <CourseSummary course={course} rate={rate} />
       <CourseNotes course={course} onStartAt={(time) => askIfSaved(() => replan.startAt(time))} />
-      <Timeline
-        course={course}
-        photoFiles={saved?.photoFiles}
-        onOpen={(sheet, order) => sheets.current?.open(sheet, order)}
-      >
+      <Timeline course={course} onOpen={(sheet, order) => sheets.current?.open(sheet, order)}>
         <Txt kind="small">{t('course.estimates')}</Txt>
         <GettingThere course={course} rate={rate} />
       </Timeline>

@@ -12,23 +12,24 @@ import { Button } from '@/components/ui/button';
 import { Line, Notice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
 import { Txt } from '@/components/ui/txt';
-import { updateCourse } from '@/hooks/use-course';
+import { updateCourse, usePhotoFiles } from '@/hooks/use-course';
 import { useFormat } from '@/hooks/use-format';
 import { hoursText } from '@/lib/stop-text';
 import { canSwap } from '@/lib/swap-effect';
 import { Cautions } from './cautions';
-import { PhotoStrip, type PhotoFiles } from './photo-strip';
+import { PhotoStrip } from './photo-strip';
 import { PlaceName } from './place-name';
 
 export type StopSheet = 'swap' | 'address' | 'stay';
 
-type Props = { course: Course; stop: Stop; photoFiles: PhotoFiles; onOpen: (sheet: StopSheet, order: number) => void };
+type Props = { course: Course; stop: Stop; onOpen: (sheet: StopSheet, order: number) => void };
 
 // An edit gives every stop new times. The parts below take only what they show, so it redraws few of them.
 
-type PhotosProps = Pick<Stop, 'refId' | 'kind' | 'names' | 'photos'> & Pick<Props, 'photoFiles'>;
+type PhotosProps = Pick<Stop, 'refId' | 'kind' | 'names' | 'photos'> & { courseId: string };
 
-const StopPhotos = memo(function StopPhotos({ photoFiles, ...place }: PhotosProps): ReactElement {
+const StopPhotos = memo(function StopPhotos({ courseId, ...place }: PhotosProps): ReactElement {
+  const photoFiles = usePhotoFiles(courseId, place.photos);
   return (
     <PhotoStrip place={place} photoFiles={photoFiles}>
       {place.kind === 'fanspot' && <AddPhotoButton spotId={place.refId} />}
@@ -80,7 +81,7 @@ const SheetButtons = memo(function SheetButtons({ order, name, swappable, onOpen
 });
 
 /** A stop's photos, facts and actions. */
-export function StopCard({ course, stop, photoFiles, onOpen }: Props): ReactElement {
+export function StopCard({ course, stop, onOpen }: Props): ReactElement {
   const { order, names, photos, kind, refId, note, cautions, closed, suggestedStayMin = 0 } = stop;
   const { t } = useTranslation();
   const format = useFormat();
@@ -89,7 +90,7 @@ export function StopCard({ course, stop, photoFiles, onOpen }: Props): ReactElem
 
   return (
     <Panel overflow="hidden" borderWidth={fanSpot ? 2 : 0} borderColor="$pink">
-      <StopPhotos key={refId} refId={refId} kind={kind} names={names} photos={photos} photoFiles={photoFiles} />
+      <StopPhotos key={refId} refId={refId} kind={kind} names={names} photos={photos} courseId={course.id} />
       <YStack px={12} pt={12} pb={8} gap={6}>
         <StopFacts
           names={names}

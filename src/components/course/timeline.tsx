@@ -17,7 +17,6 @@ import { useGradualCount } from '@/hooks/use-gradual-count';
 import { useNow } from '@/hooks/use-now';
 import { progressAt, type Progress } from '@/lib/progress';
 import { categoryText, legText } from '@/lib/stop-text';
-import type { PhotoFiles } from './photo-strip';
 import { StopCard, type StopSheet } from './stop-card';
 import { NUMBER_SIZE, StopNumber } from './stop-number';
 
@@ -39,7 +38,7 @@ function Step({ icon, text }: { icon: LucideIcon; text: string }): ReactElement 
   );
 }
 
-type Props = { course: Course; photoFiles: PhotoFiles; onOpen: (sheet: StopSheet, order: number) => void };
+type Props = { course: Course; onOpen: (sheet: StopSheet, order: number) => void };
 
 type StayProps = Pick<Stop, 'order' | 'names' | 'stayMin'> & Pick<Props, 'onOpen'>;
 
@@ -61,7 +60,7 @@ const StayButton = memo(function StayButton({ order, names, stayMin, onOpen }: S
 
 type StopProps = Props & { stop: Stop; state?: Progress['state'] };
 
-function StopHeading({ stop, state, onOpen }: Omit<StopProps, 'course' | 'photoFiles'>): ReactElement {
+function StopHeading({ stop, state, onOpen }: Omit<StopProps, 'course'>): ReactElement {
   const { t } = useTranslation();
   return (
     <XStack items="center" gap={RAIL_GAP} pb={4}>
@@ -85,7 +84,7 @@ function StopHeading({ stop, state, onOpen }: Omit<StopProps, 'course' | 'photoF
 }
 
 /** A stop, with the wait before it and the way on from it. */
-const TimelineStop = memo(function TimelineStop({ course, stop, state, photoFiles, onOpen }: StopProps): ReactElement {
+const TimelineStop = memo(function TimelineStop({ course, stop, state, onOpen }: StopProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const leg = legText(stop, course.stops[stop.order], t);
@@ -96,7 +95,7 @@ const TimelineStop = memo(function TimelineStop({ course, stop, state, photoFile
       )}
       <StopHeading stop={stop} state={state} onOpen={onOpen} />
       <View ml={NUMBER_SIZE + RAIL_GAP} mb={4}>
-        <StopCard course={course} stop={stop} photoFiles={photoFiles} onOpen={onOpen} />
+        <StopCard course={course} stop={stop} onOpen={onOpen} />
       </View>
       {leg && <Step icon={stop.travelMode === 'walk' ? Footprints : BusFront} text={leg} />}
     </YStack>
@@ -104,7 +103,7 @@ const TimelineStop = memo(function TimelineStop({ course, stop, state, photoFile
 });
 
 /** The day's stops, drawn from the top down. The children follow the last. */
-export function Timeline({ course, photoFiles, onOpen, children }: PropsWithChildren<Props>): ReactElement {
+export function Timeline({ course, onOpen, children }: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const progress = progressAt(course, useNow());
@@ -127,7 +126,6 @@ export function Timeline({ course, photoFiles, onOpen, children }: PropsWithChil
             course={course}
             stop={stop}
             state={progress?.order === stop.order ? progress.state : undefined}
-            photoFiles={photoFiles}
             onOpen={onOpen}
           />
         ))}
