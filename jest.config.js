@@ -5,7 +5,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
   setupFiles: ['<rootDir>/test/setup.js'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|sonner-native|tamagui|@tamagui|@lodev09|@shopify/flash-list|@hyunbinseo|kdbush|country-to-currency))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|sonner-native|@tamagui|@lodev09|@shopify/flash-list|@hyunbinseo|kdbush|country-to-currency))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
