@@ -20,6 +20,12 @@ async function failingService() {
   return { calls, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
 }
 
+test("a quiet server's line comes out while it is still running", async () => {
+  const { url, output } = await serve(scratchDir());
+  await fetch(`${url}/health`);
+  await expect.poll(() => output.stderr, { timeout: 60_000 }).toContain('"route":"/health"');
+});
+
 test('the log has a line a request, and no address, key, query, id or installId', async () => {
   const [key, installId, id, client] = ['secret-service-key', randomUUID(), randomUUID(), '198.51.100.7'];
   const service = await failingService();
