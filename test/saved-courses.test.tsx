@@ -6,7 +6,7 @@ import { saveCourse, updateCourse } from '@/hooks/use-course';
 import { clearSavedData } from '@/lib/clear-saved-data';
 import { downloadCoursePhotos, removeDeletedCoursePhotos } from '@/lib/course-photos';
 import { storage } from '@/lib/records';
-import { missingPhotos, savedCourses } from '@/lib/saved-courses';
+import { missingPhotos, savedCourses, savedOutlines } from '@/lib/saved-courses';
 import { setDraft } from '@/store/use-drafts';
 import { draftCourse, fixture, openApp, press, setOnline, settle } from './support';
 
@@ -137,6 +137,17 @@ describe('stored records', () => {
         JSON.parse(sample('settings')).data,
       );
     });
+  });
+
+  test('a course that is damaged only in its details leaves My Courses once its row is read', async () => {
+    const id = 'c0a80101-0000-4000-8000-000000000001';
+    const text = JSON.stringify({ version: 1, data: { ...data, id, course: { ...data.course, cityNames: 7 } } });
+    storage.set(`course/${id}`, text);
+    expect(savedOutlines.all().map((outline) => outline.id)).toEqual([id]);
+
+    await openApp('/courses');
+    expect(screen.getByText('No saved courses yet')).toBeOnTheScreen();
+    expect(storage.getString(`damaged/course/${id}`)).toBe(text);
   });
 
   test('a damaged record is set aside and costs no other, and a newer one is left alone', () => {
