@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
+import { createWarmUp } from './courses/warm-up';
 import { createLiveData } from './live';
 import { createLog } from './log';
 import { dataDirOf, readSettings, type Settings } from './settings';
@@ -54,7 +55,7 @@ export async function startServer({
   const log = createLog(settings.logLevel);
   const db = openDatabase(dataDirOf(env));
   const live = createLiveData({ db, env, now, log });
-  const app = await buildApp({ ...settings, db, live, now, log });
+  const app = await buildApp({ ...settings, db, live, now, log, onPlaces: createWarmUp(now) });
 
   async function close(): Promise<void> {
     await drain(app);

@@ -5,6 +5,7 @@ import {
   planDay,
   Refusal,
   type Course,
+  type PlaceIndex,
   type PlanRequest,
   type SwapAnswer,
   type SwapRequest,
@@ -20,6 +21,8 @@ export interface CourseParts {
   db: Db;
   live: LiveData;
   now: () => Date;
+  /** Called with each new index of the places. */
+  onPlaces?: (index: PlaceIndex) => void;
 }
 
 /** The planner joined to the store, the live data and the clock. Both the routes and `kfan plan` go through it. */
@@ -36,8 +39,8 @@ function checkDate(date: string, now: Date): void {
   throw new Refusal({ code: 'dateOutOfRange', field: 'date', message });
 }
 
-export function createCourseService({ db, live, now }: CourseParts): CourseService {
-  const places = watchPlaces(createPlaceStore(db));
+export function createCourseService({ db, live, now, onPlaces }: CourseParts): CourseService {
+  const places = watchPlaces(createPlaceStore(db), onPlaces);
   const photos = createPhotoStore(db);
 
   return {
