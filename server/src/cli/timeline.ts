@@ -13,7 +13,7 @@ const TRAVEL: Record<NonNullable<Stop['travelMode']>, string> = { walk: 'on foot
 
 const NOTES: Record<Note, string> = {
   fewStops: 'Too few places nearby are open, so the day has fewer stops.',
-  shortDay: 'The day is short so that it ends by 21:00.',
+  shortDay: 'The day is short because it starts late: places close before more stops fit.',
   longDay: 'The day runs longer than usual.',
   noRestaurant: 'No restaurant nearby is open: bring food.',
   noLunch: 'Lunch did not fit into the day.',
