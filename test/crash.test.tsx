@@ -9,7 +9,7 @@ function breakGuides() {
   });
 }
 
-test.each(['/guide/money'])('a crash at %s leads back to Discover', async (url) => {
+test.each(['/guides', '/guide/money'])('a crash at %s leads back to Discover', async (url) => {
   breakGuides();
   await openApp(url);
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();

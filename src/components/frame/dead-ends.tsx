@@ -9,7 +9,9 @@ import { EmptyState } from '@/components/ui/empty-state';
 
 function HomeButton(): ReactElement {
   const { t } = useTranslation();
-  return <Button label={t('errors.home')} onPress={() => router.dismissTo('/')} />;
+  // A tab has nothing to dismiss, and there `dismissTo` does nothing.
+  const goHome = (): void => (router.canDismiss() ? router.dismissTo('/') : router.replace('/'));
+  return <Button label={t('errors.home')} onPress={goHome} />;
 }
 
 export function MissingScreen(): ReactElement {
