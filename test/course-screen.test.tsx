@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { ApiError } from '@/services/planner-api';
 import { setDraft } from '@/store/use-drafts';
 import { draftCourse, fixture, openApp, press, setOnline, settle } from './support';
 
@@ -36,6 +37,14 @@ test('a slow or unreachable reroll leaves the course on screen', async () => {
   expect(names()).toEqual(before);
   await settle(5000);
   expect(names()).not.toEqual(before);
+});
+
+test("the server's own fault is not called a refusal", async () => {
+  await openCourse();
+  const refusal = { code: 'internal', message: 'Something went wrong on our side.' };
+  jest.spyOn(fixture, 'plan').mockRejectedValue(new ApiError({ kind: 'refused', refusal }));
+  await press('Reroll');
+  expect(screen.getByText('The server had a problem. Try again in a moment.')).toBeOnTheScreen();
 });
 
 test('offline, Swap says to connect', async () => {

@@ -22,7 +22,8 @@ const refusal = { code: 'unknownId', message: 'No such title.', field: 'titleId'
 test.each([
   [{ kind: 'timeout' }, 'ETIMEDOUT', undefined],
   [{ kind: 'unreachable' }, 'ERR_NETWORK', undefined],
-  [{ kind: 'badAnswer' }, 'ERR_BAD_RESPONSE', { status: 502, data: 'Bad Gateway' }],
+  [{ kind: 'internal' }, 'ERR_BAD_RESPONSE', { status: 502, data: 'Bad Gateway' }],
+  [{ kind: 'badAnswer' }, 'ERR_BAD_REQUEST', { status: 403, data: 'Sign in to use this Wi-Fi' }],
   [{ kind: 'refused', refusal }, 'ERR_BAD_REQUEST', { status: 400, data: { error: refusal } }],
 ])('a failure is tagged %j', async (failure, code, response) => {
   const planner = plannerThat((config) => Promise.reject(new AxiosError('', code, config, {}, response)));

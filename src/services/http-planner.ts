@@ -11,7 +11,9 @@ function failureOf(error: unknown): Failure {
   if (!isAxiosError(error)) return { kind: 'badAnswer' };
   if (!error.response) return { kind: error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable' };
   const refusal = refusalSchema.safeParse(error.response.data).data?.error;
-  return refusal ? { kind: 'refused', refusal } : { kind: 'badAnswer' };
+  if (refusal) return { kind: 'refused', refusal };
+  // A proxy in front of a stopped server answers in its own words.
+  return { kind: error.response.status >= 500 ? 'internal' : 'badAnswer' };
 }
 
 export function createHttpPlanner(baseURL: string | undefined): PlannerApi {

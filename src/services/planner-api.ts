@@ -10,7 +10,7 @@ export interface PlannerApi {
 }
 
 export type Failure =
-  | { kind: 'unreachable' | 'timeout' | 'badAnswer' | 'notConfigured' }
+  | { kind: 'unreachable' | 'timeout' | 'internal' | 'badAnswer' | 'notConfigured' }
   | { kind: 'refused'; refusal: RefusalBody['error'] };
 
 export class ApiError extends Error {

@@ -16,6 +16,9 @@ function explain(error: Error, t: TFunction, format: Format): string {
   switch (code) {
     case 'allSpotsClosed':
       return t('title.closed');
+    case 'queueFull':
+      return t('errors.tooManyRequests');
+    case 'internal':
     case 'dateOutOfRange':
     case 'tooManyRequests':
     case 'unknownId':
