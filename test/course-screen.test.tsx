@@ -47,6 +47,16 @@ test("the server's own fault is not called a refusal", async () => {
   expect(screen.getByText('The server had a problem. Try again in a moment.')).toBeOnTheScreen();
 });
 
+test('Save keeps the course on screen, though a reroll is on its way', async () => {
+  await openCourse();
+  const before = names();
+  fixture.mode = 'slow';
+  await press('Reroll');
+  await press('Save');
+  await settle(5000);
+  expect(names()).toEqual(before);
+});
+
 test('offline, Swap says to connect', async () => {
   await openCourse();
   await setOnline(false);

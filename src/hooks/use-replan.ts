@@ -8,6 +8,8 @@ export type Replan = {
   reroll: () => void;
   startAt: (startTime: string) => void;
   retry: () => void;
+  /** Drops the answer that is on its way. */
+  cancel: () => void;
   pending: boolean;
   error: Error | null;
 };
@@ -29,7 +31,7 @@ function carryOver(old: Course, fresh: Course): Course {
 
 /** Rebuilds a course in place. Until the answer to the latest request arrives, the course stays as it is. */
 export function useReplan(course: Course): Replan {
-  const { mutate, variables, isPending, error } = useMutation({
+  const { mutate, reset, variables, isPending, error } = useMutation({
     mutationFn: (request: PlanRequest) => plannerApi.plan(request),
   });
   const lastSeed = useRef(0);
@@ -44,6 +46,7 @@ export function useReplan(course: Course): Replan {
     },
     startAt: (startTime) => send({ ...rerollRequestFor(course, course.seed), avoid: [], startTime }),
     retry: () => variables && send(variables),
+    cancel: reset,
     pending: isPending,
     error,
   };

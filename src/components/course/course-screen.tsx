@@ -32,6 +32,12 @@ export function CourseScreen({ course, saved }: { course: Course; saved?: SavedC
   const [awaitingConsent, setAwaitingConsent] = useState<{ rebuild: () => void }>();
   const askIfSaved = (rebuild: () => void): void => (saved ? setAwaitingConsent({ rebuild }) : rebuild());
 
+  function save(): void {
+    // A reroll that answered now would replace the saved course unasked.
+    replan.cancel();
+    saveCourse(course);
+  }
+
   const footer = (
     <>
       {replan.error && <FailureNotice error={replan.error} onRetry={replan.retry} />}
@@ -52,7 +58,7 @@ export function CourseScreen({ course, saved }: { course: Course; saved?: SavedC
           label={t('course.map')}
           onPress={() => router.push(`/course/${course.id}/map`)}
         />
-        {!saved && <Button grow icon={Bookmark} label={t('course.save')} onPress={() => saveCourse(course)} />}
+        {!saved && <Button grow icon={Bookmark} label={t('course.save')} onPress={save} />}
       </XStack>
     </>
   );
