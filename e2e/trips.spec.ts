@@ -16,12 +16,12 @@ test.describe('with buses', () => {
 
   test('the BTS bus stop in Gangneung from Incheon Airport starts when a bus can get there', async ({ page }) => {
     await buildCourse(page, 'bts-you-never-walk-alone', { from: 'Incheon Airport Terminal 1', date: '2027-01-07' });
-    await expect(shown(page, /^No bus gets you there by 10:00\. The first one arrives at 09:\d\d/)).toBeVisible();
+    await expect(shown(page, /^No bus gets you to the first stop by 10:00\. .* terminal is 09:\d\d/)).toBeVisible();
     const offer = page.getByRole('button', { name: /^Start at/ });
     const start = (await offer.textContent()).slice(-5);
     await offer.click();
 
-    await expect(shown(page, 'No bus gets you there')).toBeHidden();
+    await expect(shown(page, 'No bus gets you')).toBeHidden();
     expect((await arrivals(page))[0]).toBe(start);
     await expect(stopsOf(page).first()).toContainText(/Fan spot.*Bus Stop/i);
     await expect(shown(page, /^About .* from Gangneung Bus Terminal/)).toBeVisible();

@@ -59,8 +59,17 @@ describe('the buses and the day', () => {
   }
 
   test('a bus is in time only if the way from the terminal fits too', async () => {
-    expect(lateArrival(await withBus({ firstArr: '09:40' }))).toBeUndefined();
-    expect(lateArrival(await withBus({ firstArr: '09:41' }))).toEqual({ arrival: '09:41', startTime: '10:05' });
+    expect(lateArrival(await withBus({ firstArr: '09:40' }), korea('08:00'))).toBeUndefined();
+    expect(lateArrival(await withBus({ firstArr: '09:41' }), korea('08:00'))).toEqual({
+      arrival: '09:41',
+      startTime: '10:05',
+    });
+  });
+
+  test('a draft for today counts no bus that has left, and a saved course does', async () => {
+    const course = await withBus({ firstDep: '06:00', firstArr: '08:00' });
+    expect(lateArrival(course, korea('08:30', THURSDAY))).toEqual({ arrival: '10:30', startTime: '10:50' });
+    expect(lateArrival({ ...course, status: 'saved' }, korea('08:30', THURSDAY))).toBeUndefined();
   });
 
   test.each([
@@ -68,7 +77,10 @@ describe('the buses and the day', () => {
     ['22:30', '05:00'],
     ['00:30', '04:10'],
   ])('no start is offered for a first bus from %s to %s', async (firstDep, firstArr) => {
-    expect(lateArrival(await withBus({ firstDep, firstArr }))).toEqual({ arrival: firstArr, startTime: undefined });
+    expect(lateArrival(await withBus({ firstDep, firstArr }), korea('08:00'))).toEqual({
+      arrival: firstArr,
+      startTime: undefined,
+    });
   });
 
   test('the last bus back is missed when the day ends after it, but not when it is a night coach', async () => {

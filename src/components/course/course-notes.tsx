@@ -1,6 +1,6 @@
 import type { Course } from '@kfan/core';
 import { YStack } from '@tamagui/stacks';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Line, Notice } from '@/components/ui/notice';
@@ -21,7 +21,8 @@ type Props = { course: Course; onStartAt: (startTime: string) => void };
 export function CourseNotes({ course, onStartAt }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const late = lateArrival(course);
+  const [openedAt] = useState(() => new Date());
+  const late = lateArrival(course, openedAt);
   const startTime = late?.startTime;
   const missed = missedLastBus(course);
   const lines = [
