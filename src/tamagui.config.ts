@@ -24,6 +24,7 @@ const themes = {
   light: {
     ...shared,
     background: grey(97),
+    sheet: grey(97),
     card: grey(100),
     glass: 'rgba(255,255,255,0.82)',
     inset: grey(93),
@@ -40,7 +41,8 @@ const themes = {
   dark: {
     ...shared,
     background: grey(4),
-    card: grey(10),
+    sheet: grey(8),
+    card: grey(12),
     glass: 'rgba(32,32,32,0.86)',
     inset: grey(20),
     line: grey(20),

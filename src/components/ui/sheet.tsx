@@ -4,15 +4,18 @@ import { XStack, YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions } from 'react-native';
 import { PAGE_GUTTER, PAGE_WIDTH } from '@/tamagui.config';
 import { Button, RoundButton } from './button';
 import { Txt } from './txt';
 
+const TALL_PHONE = 844;
+const LARGEST_SHARE = 0.92;
+
 export function useSheetLook(): TrueSheetProps {
   const theme = useTheme();
   return {
-    backgroundColor: theme.background.val,
+    backgroundColor: theme.sheet.val,
     cornerRadius: 22,
     maxContentWidth: PAGE_WIDTH,
     grabberOptions: { color: theme.pink.val, adaptive: false, topMargin: 8 },
@@ -23,7 +26,7 @@ type Props = {
   open: boolean;
   onClose: () => void;
   title: string;
-  /** The share of the screen that it covers. */
+  /** The share of a tall phone's screen that it covers. It grows on a shorter one, and with the text size. */
   height?: number;
   /** The child is a list that scrolls itself. */
   list?: boolean;
@@ -34,6 +37,8 @@ function MountedSheet({ open, onClose, title, height = 0.6, list, children }: Pr
   const { t } = useTranslation();
   const sheet = useRef<TrueSheet>(null);
   const look = useSheetLook();
+  const screen = useWindowDimensions();
+  const share = Math.min(LARGEST_SHARE, height * screen.fontScale * Math.max(1, TALL_PHONE / screen.height));
   const [onScreen, setOnScreen] = useState(false);
 
   useEffect(() => {
@@ -47,7 +52,8 @@ function MountedSheet({ open, onClose, title, height = 0.6, list, children }: Pr
   const shown = open || onScreen;
   const header = (
     <XStack items="center" pl={PAGE_GUTTER} pr={PAGE_GUTTER - 4} pt={18} pb={4} gap={8}>
-      <Txt kind="heading" role="heading" aria-level={2} flex={1}>
+      {/* In a browser, the sheet makes a heading of `paneTitle` itself. */}
+      <Txt kind="heading" role={Platform.OS === 'web' ? undefined : 'heading'} flex={1}>
         {title}
       </Txt>
       <RoundButton icon={X} tone="quiet" label={t('common.close')} onPress={onClose} />
@@ -66,7 +72,7 @@ function MountedSheet({ open, onClose, title, height = 0.6, list, children }: Pr
       {...look}
       ref={sheet}
       scrollable
-      detents={[height]}
+      detents={[share]}
       accessibilityOptions={{ paneTitle: title }}
       header={shown ? header : undefined}
       style={{ height: '100%' }}
