@@ -24,12 +24,12 @@ export function MapScreen({ course, photoFiles }: { course: Course; photoFiles: 
   const format = useFormat();
   const look = useSheetLook();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const sheet = useRef<TrueSheet>(null);
   const [selected, setSelected] = useState<number>();
   const stop = course.stops.find(({ order }) => order === selected);
   const margin = {
-    top: insets.top + PIN_CARD_ROOM,
+    top: insets.top + Math.min(PIN_CARD_ROOM * fontScale, height / 3),
     bottom: height * DETENTS[0] + insets.bottom + SCALE_BAR_ROOM,
     left: 40,
     right: 40,

@@ -3,6 +3,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Icon } from './icon';
 import { Panel } from './panel';
 import { Tap } from './tap';
@@ -33,6 +34,9 @@ export function Group({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** With less room than this beside it, `trailing` moves under the title. */
+const NARROWEST_TITLE = 80;
+
 type RowProps = {
   title: string;
   description?: string;
@@ -43,10 +47,11 @@ type RowProps = {
 };
 
 export function Row({ title, description, icon, trailing, onPress }: RowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const content = (
-    <XStack items="center" gap={12} minH={56} py={8}>
+    <XStack items="center" flexWrap={trailing ? 'wrap' : 'nowrap'} gap={12} minH={56} py={8}>
       {icon && <Icon of={icon} size={20} color="accent" />}
-      <YStack flex={1} gap={1}>
+      <YStack flex={1} minW={trailing ? NARROWEST_TITLE * fontScale : 0} gap={1}>
         <Txt kind="row">{title}</Txt>
         {description ? <Txt kind="small">{description}</Txt> : null}
       </YStack>

@@ -13,7 +13,7 @@ export function Line({ text, warning, icon = warning ? TriangleAlert : Info }: L
   return (
     <XStack gap={8} maxW="100%">
       <Icon of={icon} size={15} color={warning ? 'warning' : 'muted'} marginTop={2} />
-      <Txt fontSize={13} lineHeight={19} color={warning ? '$warning' : '$muted'} shrink={1}>
+      <Txt fontSize={13} lineHeight={19} color={warning ? '$warning' : '$muted'} shrink={1} minW={0}>
         {text}
       </Txt>
     </XStack>
