@@ -16,6 +16,9 @@ import { mapLink } from '@/lib/map-link';
 /** For the driver, so it is Korean in every language. */
 const PLEASE_TAKE_ME = '여기로 가 주세요';
 
+/** Korean otherwise wraps between any two syllables, which would split a road's name. */
+const WHOLE_WORDS = { lineBreakStrategyIOS: 'hangul-word', '$platform-web': { wordBreak: 'keep-all' } } as const;
+
 /** A place's Korean name and address, large enough to show across a taxi. */
 export function DriverCard({ place }: { place: StopPlace }): ReactElement {
   const { t } = useTranslation();
@@ -29,10 +32,10 @@ export function DriverCard({ place }: { place: StopPlace }): ReactElement {
         <Txt kind="heading" color="$accent">
           {PLEASE_TAKE_ME}
         </Txt>
-        <Txt kind="display" select="text">
+        <Txt kind="display" select="text" {...WHOLE_WORDS}>
           {name}
         </Txt>
-        <Txt kind="page" fontWeight="500" select="text">
+        <Txt kind="page" fontWeight="500" select="text" {...WHOLE_WORDS}>
           {place.address}
         </Txt>
       </Panel>

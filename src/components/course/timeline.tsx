@@ -25,14 +25,14 @@ const RAIL_GAP = 8;
 const STOPS_IN_VIEW = 1;
 
 /** A step between stops, on the rail. */
-function Step({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
+function Step({ icon, text, korean }: { icon: LucideIcon; text: string; korean?: string }): ReactElement {
   return (
     <XStack items="center" gap={RAIL_GAP} py={6}>
       <View width={NUMBER_SIZE} height={NUMBER_SIZE} bg="$background" items="center" justify="center" shrink={0}>
         <Icon of={icon} color="muted" />
       </View>
       <Txt fontSize={13} lineHeight={18} color="$muted" flex={1}>
-        {text}
+        {korean ? `${text}\n${korean}` : text}
       </Txt>
     </XStack>
   );
@@ -108,6 +108,7 @@ export function Timeline({ course, onOpen, children }: PropsWithChildren<Props>)
   const format = useFormat();
   const progress = progressAt(course, useNow());
   const terminal = format.name(course.terminal.names);
+  const koreanTerminal = format.korean(course.terminal.names);
   const drawn = useGradualCount(course.stops.length + 1, STOPS_IN_VIEW);
   const whole = drawn > course.stops.length;
 
@@ -117,6 +118,7 @@ export function Timeline({ course, onOpen, children }: PropsWithChildren<Props>)
         <View position="absolute" t={20} b={20} l={NUMBER_SIZE / 2 - 1} width={2} bg="$line" />
         <Step
           icon={Flag}
+          korean={koreanTerminal}
           text={t('course.fromTerminal', { duration: format.duration(course.fromTerminalMin), terminal })}
         />
         {course.stops.slice(0, drawn).map((stop) => (
@@ -132,6 +134,7 @@ export function Timeline({ course, onOpen, children }: PropsWithChildren<Props>)
         {whole && (
           <Step
             icon={Flag}
+            korean={koreanTerminal}
             text={t('course.toTerminal', { duration: format.duration(course.toTerminalMin), terminal })}
           />
         )}
