@@ -1,11 +1,13 @@
 import { inKorea } from '@kfan/core';
 import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Icon } from '@/components/ui/icon';
 import { List } from '@/components/ui/list';
 import { TabPage, useTabListPadding } from '@/components/ui/page';
 import { useNow } from '@/hooks/use-now';
@@ -15,6 +17,14 @@ import { tryStoring } from '@/lib/try-storing';
 import { CourseRow } from './course-row';
 
 const UNDO_MS = 8000;
+
+/** Undo beside the message, not under it. */
+const ONE_ROW = {
+  toast: { paddingVertical: 6 },
+  toastContent: { alignItems: 'center' },
+  textContainer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  buttons: { marginTop: 0 },
+} as const;
 
 export function MyCoursesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +39,8 @@ export function MyCoursesScreen(): ReactElement {
     toast(t('myCourses.deleted'), {
       id: saved.id,
       duration: UNDO_MS,
+      icon: <Icon of={Trash} color="muted" />,
+      styles: ONE_ROW,
       action: <Button small tone="soft" label={t('common.undo')} onPress={undo} />,
     });
   }
