@@ -16,7 +16,7 @@ const TAB_BAR_CLEARANCE = 104;
 export const Column = styled(YStack, { width: '100%', maxW: PAGE_WIDTH, self: 'center' });
 
 /** A screen opened by a link has nothing behind it, so Back then leads to Discover. */
-export function goBack(): void {
+function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
@@ -51,10 +51,10 @@ export function TabPage({ title, children }: PropsWithChildren<{ title: string }
   );
 }
 
-type StackPageProps = PropsWithChildren<{ title: string; action?: ReactNode; footer?: ReactNode }>;
+type StackPageProps = PropsWithChildren<{ title: string; footer?: ReactNode }>;
 
 /** A pushed screen: a centred header, scrolling content, and a footer that keeps the main action under the thumb. */
-export function StackPage({ title, action, footer, children }: StackPageProps): ReactElement {
+export function StackPage({ title, footer, children }: StackPageProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View flex={1} bg="$background" pt={top}>
@@ -63,7 +63,7 @@ export function StackPage({ title, action, footer, children }: StackPageProps): 
         <Txt kind="heading" role="heading" aria-level={1} flex={1} text="center" numberOfLines={2}>
           {title}
         </Txt>
-        <View minW={TOUCH_SIZE}>{action}</View>
+        <View width={TOUCH_SIZE} />
       </Column>
       <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets tabIndex={0}>
         <Column px={PAGE_GUTTER} pt={4} pb={24 + (footer ? 0 : bottom)} gap={16}>
