@@ -9,7 +9,11 @@ const ANIMATION_MS = 1000;
 async function main(): Promise<void> {
   const backend = await startBackend({ now: NOW, live: false });
   const browser = await chromium.launch(chromiumLaunch);
-  const page = await browser.newPage({ viewport: { width: 390, height: 844 }, baseURL: backend.url });
+  const page = await browser.newPage({
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    baseURL: backend.url,
+  });
   await page.clock.setSystemTime(NOW);
   await presetSettings(page);
 
@@ -21,7 +25,7 @@ async function main(): Promise<void> {
   await page.goto('/');
   await page.getByTestId('title-bts').waitFor();
   await shoot('discover');
-  await buildCourse(page, 'goblin');
+  await buildCourse(page, 'bts', { date: '2027-01-07' });
   await shoot('course');
   await button(page, 'Map').click();
   await shoot('map');
