@@ -42,8 +42,9 @@ test.describe('with buses', () => {
     const before = await arrivals(page);
     await island.getByRole('button', { name: /^Large site/ }).click();
     await expect.poll(() => arrivals(page)).not.toEqual(before);
-    // The longer stay pushes the restaurant past lunchtime, and the course says so.
-    await expect(shown(page, 'No restaurant fits at lunchtime')).toBeVisible();
+    await expect(stopsOf(page).filter({ hasText: '· Lunch' })).toHaveCount(1);
+    await expect(shown(page, 'Later stops have a new order')).toBeVisible();
+    await expect(shown(page, 'No restaurant fits at lunchtime')).toHaveCount(0);
   });
 });
 

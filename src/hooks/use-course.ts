@@ -31,8 +31,9 @@ export function saveCourse(course: Course): boolean {
   return true;
 }
 
-/** Replaces a course with its edit, wherever it is kept. */
-export function updateCourse(course: Course): void {
-  if (savedCourses.get(course.id)) saveCourse(course);
-  else setDraft(course);
+/** Replaces a course with its edit, wherever it is kept. False if it could not be stored. */
+export function updateCourse(course: Course): boolean {
+  if (savedCourses.get(course.id)) return saveCourse(course);
+  setDraft(course);
+  return true;
 }

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapIcon from 'lucide-react-native/icons/map';
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/failure-notice';
@@ -28,6 +28,8 @@ export function CourseScreen({ course, saved }: { course: Course; saved?: SavedC
   const format = useFormat();
   const replan = useReplan(course);
   const rate = useRate(course.busStatus === 'found' || course.viaHub !== null) ?? saved?.rate ?? undefined;
+  // After an edit the stops' new times show first, and what is above and below them follows.
+  const settled = useDeferredValue(course);
   const sheets = useRef<StopSheetsHandle>(null);
   const [awaitingConsent, setAwaitingConsent] = useState<{ rebuild: () => void }>();
   const askIfSaved = (rebuild: () => void): void => (saved ? setAwaitingConsent({ rebuild }) : rebuild());
@@ -65,11 +67,11 @@ export function CourseScreen({ course, saved }: { course: Course; saved?: SavedC
 
   return (
     <StackPage title={format.text(course.titleNames)} footer={footer}>
-      <CourseSummary course={course} rate={rate} />
-      <CourseNotes course={course} onStartAt={(time) => askIfSaved(() => replan.startAt(time))} />
+      <CourseSummary course={settled} rate={rate} />
+      <CourseNotes course={settled} onStartAt={(time) => askIfSaved(() => replan.startAt(time))} />
       <Timeline course={course} onOpen={(sheet, order) => sheets.current?.open(sheet, order)}>
         <Txt kind="small">{t('course.estimates')}</Txt>
-        <GettingThere course={course} rate={rate} />
+        <GettingThere course={settled} rate={rate} />
       </Timeline>
       <StopSheets ref={sheets} course={course} />
       <ConfirmSheet

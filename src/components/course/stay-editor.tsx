@@ -16,7 +16,7 @@ const STEP_MIN = 15;
 export function StayEditor({ course, stop, onDone }: { course: Course; stop: Stop; onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const step = (minutes: number): void => updateCourse(changeStay(course, stop.order, stop.stayMin + minutes));
+  const step = (minutes: number): boolean => updateCourse(changeStay(course, stop.order, stop.stayMin + minutes));
   return (
     <>
       <XStack items="center" px={12} gap={8}>

@@ -1,4 +1,4 @@
-import { changeStay, type Course, type Stop } from '@kfan/core';
+import { takeSuggestedStay, type Course, type Stop } from '@kfan/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Clock from 'lucide-react-native/icons/clock';
@@ -6,6 +6,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
 import { AddPhotoButton } from '@/components/add-photo/add-photo-button';
 import { StampButton } from '@/components/stamp/stamp-button';
 import { Button } from '@/components/ui/button';
@@ -88,6 +89,12 @@ export function StopCard({ course, stop, onOpen }: Props): ReactElement {
   const fanSpot = kind === 'fanspot';
   const swappable = canSwap(course, stop);
 
+  function stayLonger(): void {
+    const longer = takeSuggestedStay(course, order);
+    const isReordered = longer.stops.some((other, at) => other.refId !== course.stops[at]?.refId);
+    if (updateCourse(longer) && isReordered) toast(t('stay.reordered'));
+  }
+
   return (
     <Panel overflow="hidden" borderWidth={fanSpot ? 2 : 0} borderColor="$pink">
       <StopPhotos key={refId} refId={refId} kind={kind} names={names} photos={photos} courseId={course.id} />
@@ -108,7 +115,7 @@ export function StopCard({ course, stop, onOpen }: Props): ReactElement {
               tone="soft"
               icon={Timer}
               label={t('stay.suggested', { duration: format.duration(suggestedStayMin) })}
-              onPress={() => updateCourse(changeStay(course, order, suggestedStayMin))}
+              onPress={stayLonger}
             />
           )}
         </XStack>

@@ -7,7 +7,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import { memo, useDeferredValue, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -25,7 +25,15 @@ const RAIL_GAP = 8;
 const STOPS_IN_VIEW = 1;
 
 /** A step between stops, on the rail. */
-function Step({ icon, text, korean }: { icon: LucideIcon; text: string; korean?: string }): ReactElement {
+const Step = memo(function Step({
+  icon,
+  text,
+  korean,
+}: {
+  icon: LucideIcon;
+  text: string;
+  korean?: string;
+}): ReactElement {
   return (
     <XStack items="center" gap={RAIL_GAP} py={6}>
       <View width={NUMBER_SIZE} height={NUMBER_SIZE} bg="$background" items="center" justify="center" shrink={0}>
@@ -36,7 +44,7 @@ function Step({ icon, text, korean }: { icon: LucideIcon; text: string; korean?:
       </Txt>
     </XStack>
   );
-}
+});
 
 type Props = { course: Course; onOpen: (sheet: StopSheet, order: number) => void };
 
@@ -87,6 +95,10 @@ function StopHeading({ stop, state, onOpen }: Omit<StopProps, 'course'>): ReactE
 const TimelineStop = memo(function TimelineStop({ course, stop, state, onOpen }: StopProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  // A card shows no time, so after an edit only the card of a new place is drawn at once.
+  const settled = useDeferredValue(course);
+  const settledStop = settled.stops[stop.order - 1];
+  const [cardCourse, cardStop] = settledStop?.refId === stop.refId ? [settled, settledStop] : [course, stop];
   const leg = legText(stop, course.stops[stop.order], t);
   return (
     <YStack testID="stop">
@@ -95,7 +107,7 @@ const TimelineStop = memo(function TimelineStop({ course, stop, state, onOpen }:
       )}
       <StopHeading stop={stop} state={state} onOpen={onOpen} />
       <View ml={NUMBER_SIZE + RAIL_GAP} mb={4}>
-        <StopCard course={course} stop={stop} onOpen={onOpen} />
+        <StopCard course={cardCourse} stop={cardStop} onOpen={onOpen} />
       </View>
       {leg && <Step icon={stop.travelMode === 'walk' ? Footprints : BusFront} text={leg} />}
     </YStack>

@@ -1,7 +1,7 @@
 import { prepareTitleSearch, titleTypeSchema, type TitleType } from '@kfan/core';
 import { YStack } from '@tamagui/stacks';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/notice';
 import { TabPage } from '@/components/ui/page';
@@ -13,15 +13,28 @@ import { TitleGrid } from './title-grid';
 
 const FILTERS = ['all', ...titleTypeSchema.options] as const;
 
+/** Holds the typed text itself, so that a letter shows before anything else is redrawn. */
+function TitleSearch({ onSearch }: { onSearch: (query: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+
+  function change(typed: string): void {
+    setText(typed);
+    startTransition(() => onSearch(typed));
+  }
+
+  return <SearchField label={t('discover.search')} value={text} onChange={change} onFocus={prepareTitleSearch} />;
+}
+
 export function DiscoverScreen(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const [query, setQuery] = useState('');
   const [type, setType] = useState<TitleType | 'all'>('all');
-  // The letter shows first, and the grid follows.
-  const searched = useDeferredValue(query);
+  const [resets, setResets] = useState(0);
 
   function showAll(): void {
+    setResets(resets + 1);
     setQuery('');
     setType('all');
   }
@@ -29,7 +42,7 @@ export function DiscoverScreen(): ReactElement {
   return (
     <TabPage title={t('tabs.discover')}>
       <YStack px={PAGE_GUTTER} pb={4} gap={6}>
-        <SearchField label={t('discover.search')} value={query} onChange={setQuery} onFocus={prepareTitleSearch} />
+        <TitleSearch key={resets} onSearch={setQuery} />
         <Segments
           label={t('discover.filter')}
           options={FILTERS.map((value) => ({ value, label: t(`discover.${value}`) }))}
@@ -38,7 +51,7 @@ export function DiscoverScreen(): ReactElement {
         />
         {!online && <Notice icon={WifiOff} text={t('discover.offline')} />}
       </YStack>
-      <TitleGrid query={searched} type={type} onShowAll={showAll} />
+      <TitleGrid query={query} type={type} onShowAll={showAll} />
     </TabPage>
   );
 }
