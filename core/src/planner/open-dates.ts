@@ -12,8 +12,7 @@ const LOOK_AHEAD_DAYS = 366;
 
 /** Whether a fan spot can be visited between the start and 21:00, which is exactly when `planDay` gives a day. */
 export function canVisit(title: Title, date: string, length: Length, startTime = DEFAULT_START[length]): boolean {
-  const spots = spotsOf(title).map((spot) => spotStopPlace(spot, []));
-  return spotVisits(spots, date, toMinutes(startTime)).length > 0;
+  return spotsOf(title).some((spot) => spotVisits([spotStopPlace(spot, [])], date, toMinutes(startTime)).length > 0);
 }
 
 export function nextVisitDate(title: Title, after: string, length: Length, startTime: string): string | undefined {

@@ -88,7 +88,7 @@ function fillSeats(list: Shortlist, kind: PlaceKind, seats: Seats[], outing: Out
     const [site = id] = twinSites;
     if (site === id && !outing.avoid.has(id)) for (const group of suited) group.count--;
     taken.push({ place, site });
-    list.visits.push(...visits.map((visit) => ({ ...visit, site })));
+    for (const visit of visits) list.visits.push(site === id ? visit : { ...visit, site });
   }
   if (!isComplete) for (const slot of SLOTS[kind]) list.unlisted.add(slot);
 }

@@ -18,7 +18,11 @@ export function spotStopPlace(spot: FanSpot, storedPhotos: Photo[]): StopPlace {
   };
 }
 
+const asStops = new WeakMap<Place, StopPlace>();
+
 export function fillerStopPlace(place: Place): StopPlace {
+  const known = asStops.get(place);
+  if (known) return known;
   const { contentId, kind, lat, lng, address, hours, restDays, photos } = place;
   const names = { ...place.names, ko: place.name };
   const stop: StopPlace = {
@@ -34,5 +38,6 @@ export function fillerStopPlace(place: Place): StopPlace {
     photos,
   };
   if (isMuseum(place)) stop.venue = 'museum';
+  asStops.set(place, stop);
   return stop;
 }
