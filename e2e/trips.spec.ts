@@ -42,7 +42,7 @@ test.describe('with buses', () => {
     const before = await arrivals(page);
     await island.getByRole('button', { name: /^Large site/ }).click();
     await expect.poll(() => arrivals(page)).not.toEqual(before);
-    await expect(stopsOf(page).filter({ hasText: '· Lunch' })).toHaveCount(1);
+    await expect(lunchOf(page)).toHaveCount(1);
     await expect(shown(page, 'Later stops have a new order')).toBeVisible();
     await expect(shown(page, 'No restaurant fits at lunchtime')).toHaveCount(0);
   });

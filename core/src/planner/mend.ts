@@ -25,15 +25,9 @@ function visitOf(stop: Stop, at: number, windows: Window[]): Visit {
   };
 }
 
-/**
- * Where a door has shut or lunch is lost, gives the stops after stop `order` the shortest order that keeps both.
- * A day that needs no mending, or that no order mends, comes back as it is.
- */
-export function mendAfter<D extends Day>(day: D, order: number): D {
-  if (!day.notes.includes('noLunch') && !day.stops.some(({ closed }) => closed)) return day;
-  const kept = day.stops.slice(0, order);
-  const later = day.stops.slice(order);
-  const pivot = kept[order - 1]!;
+/** The shortest order of `later` that follows `kept` with every door open and lunch at lunchtime. */
+function shortestAfter(day: Day, kept: Stop[], later: Stop[]): Stop[] | null {
+  const pivot = kept[kept.length - 1]!;
   const start = toMinutes(pivot.arrive);
   const isLunchDue = setOffAt(day) <= LUNCH_DUE.startsBy && !kept.some(isLunch);
   const lunch = isLunchDue ? later.find(isRestaurant) : undefined;
@@ -45,11 +39,30 @@ export function mendAfter<D extends Day>(day: D, order: number): D {
     visitOf(pivot, 0, [{ from: start, to: start }]),
     ...later.map((stop, at) => visitOf(stop, at + 1, windowsOf(stop))),
   ];
-  if (visits.some(({ windows }) => windows.length === 0)) return day;
+  if (visits.some(({ windows }) => windows.length === 0)) return null;
 
   const quota = visits.reduce((sum, { takes }) => sum + takes, 0);
   const soonestEnd = visits.reduce((time, { stayMin }) => time + stayMin, start + later.length * LEAST_LEG_MIN);
   const recipe = { quota, spots: 1, leads: [0], soonestEnd, deadline: LAST_END, price: 0 };
   const { best } = new Search(buildProblem(visits, { start, length: day.length })).cheapest([recipe]);
-  return best ? retime({ ...day, stops: [...kept, ...best.order.slice(1).map((at) => later[at - 1]!)] }) : day;
+  return best && best.order.slice(1).map((at) => later[at - 1]!);
+}
+
+/**
+ * Where a door has shut or lunch is lost, gives the stops after stop `order` the shortest order that keeps both. Where
+ * one door stays shut whatever the order, a sight takes that loss and goes last. Otherwise the day comes back as it is.
+ */
+export function mendAfter<D extends Day>(day: D, order: number): D {
+  const shut = day.stops.filter(({ closed }) => closed).length;
+  const faults = shut + Number(day.notes.includes('noLunch'));
+  if (faults === 0) return day;
+  const kept = day.stops.slice(0, order);
+  const later = day.stops.slice(order);
+  const spares = faults > 1 ? later.filter(({ kind }) => kind === 'sight').reverse() : [];
+  for (const last of [[], ...spares.map((sight) => [sight])]) {
+    const others = later.filter((stop) => !last.includes(stop));
+    const mended = shortestAfter(day, kept, others);
+    if (mended) return retime({ ...day, stops: [...kept, ...mended, ...last] });
+  }
+  return day;
 }
