@@ -1,5 +1,8 @@
+import { changeStay } from '@kfan/core';
 import Constants from 'expo-constants';
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { updateCourse } from '@/hooks/use-course';
+import { savedCourses } from '@/lib/saved-courses';
 import { ApiError } from '@/services/planner-api';
 import { setDraft } from '@/store/use-drafts';
 import { draftCourse, fixture, openApp, press, setOnline, settle } from './support';
@@ -22,6 +25,18 @@ test('a swap replaces the stop in place', async () => {
   fireEvent.press(choice);
   await settle();
   expect(names()).toEqual([before[0], chosen, ...before.slice(2)]);
+});
+
+test('an edit shows its times at once, and a Save before the rest is drawn keeps it', async () => {
+  const course = await openCourse();
+  const edited = changeStay(course, 1, course.stops[0].stayMin + 45);
+  const arrivals = edited.stops.map(({ arrive }) => arrive);
+  expect(arrivals).not.toEqual(course.stops.map(({ arrive }) => arrive));
+
+  act(() => updateCourse(edited));
+  expect(screen.getAllByTestId('arrive').map(({ props }) => props.children)).toEqual(arrivals);
+  await press('Save');
+  expect(savedCourses.get(course.id).course.stops).toEqual(edited.stops);
 });
 
 test('a slow or unreachable reroll leaves the course on screen', async () => {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { changeStay } from '@kfan/core';
 import { Directory, File, Paths } from 'expo-file-system';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { saveCourse, updateCourse } from '@/hooks/use-course';
 import { clearSavedData } from '@/lib/clear-saved-data';
 import { downloadCoursePhotos, removeDeletedCoursePhotos } from '@/lib/course-photos';
@@ -53,6 +53,9 @@ test('acceptance 5: a saved course shows its stops, photos and forecast time off
   expect(screen.getAllByTestId('stop')).toHaveLength(course.stops.length);
   expect(screen.getByText('Forecast as of Wed, Jan 6, 08:00 Korea time')).toBeOnTheScreen();
   expect(screen.getByText('Saved and ready for offline')).toBeOnTheScreen();
+  for (const strip of screen.getAllByLabelText(/^Photos of/)) {
+    fireEvent(strip, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  }
   const sources = screen.UNSAFE_root.findAll(({ props }) => props.source?.uri).map(({ props }) => props.source.uri);
   expect(sources).toEqual(
     expect.arrayContaining(Object.values(photoFiles).map((path) => new File(Paths.document, path).uri)),
@@ -70,6 +73,35 @@ test('a failed download leaves the course saved but not ready, until a reconnect
   await setOnline(false);
   await setOnline(true);
   expect(screen.getByText('Saved and ready for offline')).toBeOnTheScreen();
+});
+
+describe('the next course, which is drawn ahead', () => {
+  const drawnStops = () => screen.queryAllByTestId('stop', { includeHiddenElements: true });
+
+  test('stays out of sight until it is opened, and then tries its missing photos again', async () => {
+    const download = jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('No signal'));
+    const { course } = await save(await courseWithPhotos());
+    await openApp('/courses');
+    expect(drawnStops()).toHaveLength(1);
+    expect(screen.queryByTestId('stop')).toBeNull();
+    expect(screen).toHavePathname('/courses');
+
+    download.mockRestore();
+    await press(/Gangneung/);
+    expect(screen.getAllByTestId('stop')).toHaveLength(course.stops.length);
+    expect(screen.getByText('Saved and ready for offline')).toBeOnTheScreen();
+    await press('Back');
+    expect(screen).toHavePathname('/courses');
+  });
+
+  test('never shows in place of another', async () => {
+    await save(await draftCourse());
+    const { course: later } = await save(await draftCourse({ titleId: 'winter-sonata', date: '2027-01-08' }));
+    await openApp('/courses');
+    fireEvent.press(screen.getByRole('button', { name: /Chuncheon/ }));
+    expect(screen).toHavePathname(`/course/${later.id}`);
+    expect(screen.getByRole('heading', { name: 'Winter Sonata' })).toBeOnTheScreen();
+  });
 });
 
 test('an edit is stored, and the photos of a stop that left are deleted', async () => {

@@ -15,6 +15,11 @@ export function useCourse(id: string): { course?: Course; saved?: SavedCourse } 
   return { course: saved?.course ?? draft, saved };
 }
 
+/** The course with every edit so far, which a screen may not have drawn yet. Edits and saves start from it. */
+export function latestCourse(id: string): Course | undefined {
+  return savedCourses.get(id)?.course ?? useDrafts.getState()[id];
+}
+
 /** The downloaded copies of some of a course's photos. It changes only when one of those does. */
 export function usePhotoFiles(courseId: string, photos: Photo[]): SavedCourse['photoFiles'] {
   const pick = useShallow((files: SavedCourse['photoFiles'] = {}) =>

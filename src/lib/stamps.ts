@@ -1,4 +1,4 @@
-import { idSchema, instantSchema, type Course, type Stop } from '@kfan/core';
+import { idSchema, instantSchema, type Course, type StopPlace } from '@kfan/core';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { cards } from './cards';
@@ -22,7 +22,7 @@ export function findStamp(all: Stamp[], courseId: string, spotId: string): Stamp
 }
 
 /** Stores a stamp and its photocard, once per spot per course. On a full disk it throws and stores neither. */
-export function addStamp(course: Course, { refId: spotId, names }: Stop, distanceM: number): Stamp {
+export function addStamp(course: Course, { refId: spotId, names }: StopPlace, distanceM: number): Stamp {
   const earlier = findStamp(stamps.all(), course.id, spotId);
   if (earlier) return earlier;
 

@@ -4,18 +4,21 @@ import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapIcon from 'lucide-react-native/icons/map';
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingScreen } from '@/components/frame/dead-ends';
 import { Button } from '@/components/ui/button';
 import { FailureNotice } from '@/components/ui/failure-notice';
 import { StackPage } from '@/components/ui/page';
 import { ConfirmSheet } from '@/components/ui/sheet';
 import { Txt } from '@/components/ui/txt';
-import { saveCourse } from '@/hooks/use-course';
+import { useAMomentLater } from '@/hooks/use-a-moment-later';
+import { latestCourse, saveCourse, useCourse } from '@/hooks/use-course';
 import { useFormat } from '@/hooks/use-format';
 import { useRate } from '@/hooks/use-rate';
+import { useRecord } from '@/hooks/use-records';
 import { useReplan } from '@/hooks/use-replan';
-import type { SavedCourse } from '@/lib/saved-courses';
+import { savedCourses } from '@/lib/saved-courses';
 import { CourseNotes } from './course-notes';
 import { CourseSummary } from './course-summary';
 import { GettingThere } from './getting-there';
@@ -23,21 +26,21 @@ import { OfflineStatus } from './offline-status';
 import { StopSheets, type StopSheetsHandle } from './stop-sheets';
 import { Timeline } from './timeline';
 
-export function CourseScreen({ course, saved }: { course: Course; saved?: SavedCourse }): ReactElement {
+function CourseScreen({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const replan = useReplan(course);
+  const saved = useRecord(savedCourses, course.id);
+  const isSaved = saved !== undefined;
   const rate = useRate(course.busStatus === 'found' || course.viaHub !== null) ?? saved?.rate ?? undefined;
-  // After an edit the stops' new times show first, and what is above and below them follows.
-  const settled = useDeferredValue(course);
   const sheets = useRef<StopSheetsHandle>(null);
   const [awaitingConsent, setAwaitingConsent] = useState<{ rebuild: () => void }>();
-  const askIfSaved = (rebuild: () => void): void => (saved ? setAwaitingConsent({ rebuild }) : rebuild());
+  const askIfSaved = (rebuild: () => void): void => (isSaved ? setAwaitingConsent({ rebuild }) : rebuild());
 
   function save(): void {
     // A reroll that answered now would replace the saved course unasked.
     replan.cancel();
-    saveCourse(course);
+    saveCourse(latestCourse(course.id) ?? course);
   }
 
   const footer = (
@@ -67,11 +70,11 @@ export function CourseScreen({ course, saved }: { course: Course; saved?: SavedC
 
   return (
     <StackPage title={format.text(course.titleNames)} footer={footer}>
-      <CourseSummary course={settled} rate={rate} />
-      <CourseNotes course={settled} onStartAt={(time) => askIfSaved(() => replan.startAt(time))} />
+      <CourseSummary course={course} rate={rate} />
+      <CourseNotes course={course} onStartAt={(time) => askIfSaved(() => replan.startAt(time))} />
       <Timeline course={course} onOpen={(sheet, order) => sheets.current?.open(sheet, order)}>
         <Txt kind="small">{t('course.estimates')}</Txt>
-        <GettingThere course={settled} rate={rate} />
+        <GettingThere course={course} rate={rate} />
       </Timeline>
       <StopSheets ref={sheets} course={course} />
       <ConfirmSheet
@@ -84,4 +87,10 @@ export function CourseScreen({ course, saved }: { course: Course; saved?: SavedC
       />
     </StackPage>
   );
+}
+
+/** An edit is drawn a moment later, except for the stops' times and the open sheet, which follow it themselves. */
+export function CourseById({ id }: { id: string }): ReactElement {
+  const course = useAMomentLater(useCourse(id).course);
+  return course ? <CourseScreen course={course} /> : <MissingScreen />;
 }

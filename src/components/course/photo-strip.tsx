@@ -71,7 +71,7 @@ export function PhotoStrip({ place, photoFiles, children }: PropsWithChildren<Pr
         >
           {photos.map((photo, index) => (
             <View key={photo.url} width={width} height={height}>
-              {(swiped || index < PHOTOS_BEFORE_SWIPE) && (
+              {width > 0 && (swiped || index < PHOTOS_BEFORE_SWIPE) && (
                 <Slide
                   photo={photo}
                   path={photoFiles?.[photo.url]}

@@ -2,7 +2,7 @@ import type { Course } from '@kfan/core';
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/ui/sheet';
-import { updateCourse } from '@/hooks/use-course';
+import { updateCourse, useCourse } from '@/hooks/use-course';
 import { useFormat } from '@/hooks/use-format';
 import { DriverCard } from './driver-card';
 import { StayEditor } from './stay-editor';
@@ -12,7 +12,8 @@ import { SwapList } from './swap-list';
 export type StopSheetsHandle = { open: (sheet: StopSheet, order: number) => void };
 
 /** The sheets of a course's stops. They hold their own state, so that opening one does not redraw the timeline. */
-export function StopSheets({ course, ref }: { course: Course; ref: Ref<StopSheetsHandle> }): ReactElement {
+export function StopSheets({ course: drawn, ref }: { course: Course; ref: Ref<StopSheetsHandle> }): ReactElement {
+  const { course = drawn } = useCourse(drawn.id);
   const { t } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState<StopSheet>();

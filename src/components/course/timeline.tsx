@@ -7,11 +7,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo, useDeferredValue, type PropsWithChildren, type ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
+import { useCourse } from '@/hooks/use-course';
 import { useFormat } from '@/hooks/use-format';
 import { useGradualCount } from '@/hooks/use-gradual-count';
 import { useNow } from '@/hooks/use-now';
@@ -21,8 +22,6 @@ import { StopCard, type StopSheet } from './stop-card';
 import { NUMBER_SIZE, StopNumber } from './stop-number';
 
 const RAIL_GAP = 8;
-/** What a phone has room for under the summary. */
-const STOPS_IN_VIEW = 1;
 
 /** A step between stops, on the rail. */
 const Step = memo(function Step({
@@ -66,17 +65,26 @@ const StayButton = memo(function StayButton({ order, names, stayMin, onOpen }: S
   );
 });
 
-type StopProps = Props & { stop: Stop; state?: Progress['state'] };
+type StopProps = Props & { stop: Stop; state?: Progress['state']; brief?: boolean };
 
-function StopHeading({ stop, state, onOpen }: Omit<StopProps, 'course'>): ReactElement {
+/** It shows an edit ahead of the rest of the screen, as long as the stop is still the same place. */
+function Arrival({ course, stop }: Pick<StopProps, 'course' | 'stop'>): ReactElement {
+  const edited = useCourse(course.id).course?.stops[stop.order - 1];
+  const { arrive, closed } = edited?.refId === stop.refId ? edited : stop;
+  return (
+    <Txt testID="arrive" kind="page" fontSize={20} lineHeight={26} color={closed ? '$warning' : '$color'}>
+      {arrive}
+    </Txt>
+  );
+}
+
+function StopHeading({ course, stop, state, onOpen }: StopProps): ReactElement {
   const { t } = useTranslation();
   return (
     <XStack items="center" gap={RAIL_GAP} pb={4}>
       <StopNumber order={stop.order} kind={stop.kind} />
       <XStack flex={1} flexWrap="wrap" items="center" columnGap={8}>
-        <Txt testID="arrive" kind="page" fontSize={20} lineHeight={26} color={stop.closed ? '$warning' : '$color'}>
-          {stop.arrive}
-        </Txt>
+        <Arrival course={course} stop={stop} />
         {state && (
           <Txt kind="tiny" bg="$accent" color="$onAccent" px={8} py={2} rounded={10} overflow="hidden">
             {t(`course.${state}`)}
@@ -92,24 +100,20 @@ function StopHeading({ stop, state, onOpen }: Omit<StopProps, 'course'>): ReactE
 }
 
 /** A stop, with the wait before it and the way on from it. */
-const TimelineStop = memo(function TimelineStop({ course, stop, state, onOpen }: StopProps): ReactElement {
+const TimelineStop = memo(function TimelineStop({ course, stop, state, brief, onOpen }: StopProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  // A card shows no time, so after an edit only the card of a new place is drawn at once.
-  const settled = useDeferredValue(course);
-  const settledStop = settled.stops[stop.order - 1];
-  const [cardCourse, cardStop] = settledStop?.refId === stop.refId ? [settled, settledStop] : [course, stop];
   const leg = legText(stop, course.stops[stop.order], t);
   return (
     <YStack testID="stop">
       {stop.waitMin > 0 && (
         <Step icon={Hourglass} text={t('course.wait', { duration: format.duration(stop.waitMin) })} />
       )}
-      <StopHeading stop={stop} state={state} onOpen={onOpen} />
+      <StopHeading course={course} stop={stop} state={state} onOpen={onOpen} />
       <View ml={NUMBER_SIZE + RAIL_GAP} mb={4}>
-        <StopCard course={cardCourse} stop={cardStop} onOpen={onOpen} />
+        <StopCard course={course} stop={stop} brief={brief} onOpen={onOpen} />
       </View>
-      {leg && <Step icon={stop.travelMode === 'walk' ? Footprints : BusFront} text={leg} />}
+      {leg && !brief && <Step icon={stop.travelMode === 'walk' ? Footprints : BusFront} text={leg} />}
     </YStack>
   );
 });
@@ -121,7 +125,7 @@ export function Timeline({ course, onOpen, children }: PropsWithChildren<Props>)
   const progress = progressAt(course, useNow());
   const terminal = format.name(course.terminal.names);
   const koreanTerminal = format.korean(course.terminal.names);
-  const drawn = useGradualCount(course.stops.length + 1, STOPS_IN_VIEW);
+  const drawn = useGradualCount(course.stops.length + 1);
   const whole = drawn > course.stops.length;
 
   return (
@@ -133,13 +137,14 @@ export function Timeline({ course, onOpen, children }: PropsWithChildren<Props>)
           korean={koreanTerminal}
           text={t('course.fromTerminal', { duration: format.duration(course.fromTerminalMin), terminal })}
         />
-        {course.stops.slice(0, drawn).map((stop) => (
+        {course.stops.slice(0, Math.max(1, drawn)).map((stop) => (
           // By order, since it is quicker to change a swapped stop's card than to make another.
           <TimelineStop
             key={stop.order}
             course={course}
             stop={stop}
             state={progress?.order === stop.order ? progress.state : undefined}
+            brief={drawn === 0}
             onOpen={onOpen}
           />
         ))}

@@ -2,7 +2,7 @@ import { inKorea } from '@kfan/core';
 import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { Button } from '@/components/ui/button';
@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { List } from '@/components/ui/list';
 import { TabPage, useTabListPadding } from '@/components/ui/page';
 import { useNow } from '@/hooks/use-now';
+import { useOnceDrawn } from '@/hooks/use-once-drawn';
 import { useRecords } from '@/hooks/use-records';
 import { savedCourses, savedOutlines, upcomingFirst, type SavedCourse } from '@/lib/saved-courses';
 import { tryStoring } from '@/lib/try-storing';
@@ -30,6 +31,9 @@ export function MyCoursesScreen(): ReactElement {
   const { t } = useTranslation();
   const padding = useTabListPadding();
   const courses = upcomingFirst(useRecords(savedOutlines), inKorea(useNow()).date);
+  const nextId = courses[0]?.id;
+  // The next course is drawn out of sight, so that a tap has only to show it.
+  useOnceDrawn(useCallback(() => nextId && router.prefetch(`/course/${nextId}`), [nextId]));
 
   function remove(saved: SavedCourse): void {
     savedCourses.remove(saved.id);

@@ -1,4 +1,4 @@
-import type { Course, Stop } from '@kfan/core';
+import type { StopPlace } from '@kfan/core';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import StampIcon from 'lucide-react-native/icons/stamp';
@@ -13,17 +13,17 @@ import type { Absence } from '@/lib/presence';
 import { OpenSettingsButton } from './open-settings-button';
 
 /** Stamps a fan spot or says why not. Once stamped, it opens the photocard. */
-export function StampButton({ course, stop }: { course: Course; stop: Stop }): ReactElement {
+export function StampButton({ courseId, spot }: { courseId: string; spot: StopPlace }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   // The reason outlasts `open`, so that the sheet keeps its words while it slides away.
   const [absence, setAbsence] = useState<Absence>({ kind: 'noFix' });
   const [open, setOpen] = useState(false);
-  const { stamp, radiusM, locating, tryStamp } = useStamp(course, stop, (reason) => {
+  const { stamp, radiusM, locating, tryStamp } = useStamp(courseId, spot, (reason) => {
     setAbsence(reason);
     setOpen(true);
   });
-  const name = format.name(stop.names);
+  const name = format.name(spot.names);
   const close = (): void => setOpen(false);
   const { kind } = absence;
 

@@ -16,6 +16,8 @@ import { StackPage } from '@/components/ui/page';
 import { useBuild } from '@/hooks/use-build';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { useOnceDrawn } from '@/hooks/use-once-drawn';
+import { fetchRateAhead } from '@/hooks/use-rate';
 import { dayChoices, type Picks } from '@/lib/day-choices';
 import { useOnline } from '@/lib/network';
 import { useSettings } from '@/store/use-settings';
@@ -48,6 +50,7 @@ export function TitleScreen({ title }: { title: Title }): ReactElement {
   const [picks, setPicks] = useState<Picks>({ length: 'half' });
   const choices = dayChoices(title, picks, useNow());
   const { length, date, startTime, obstacle } = choices;
+  useOnceDrawn(fetchRateAhead);
 
   const pick = (change: Partial<Picks>): void => setPicks({ ...picks, ...change });
   const start = (): void => build.start({ titleId: title.id, length, startPlaceId, date, startTime });

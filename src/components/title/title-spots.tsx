@@ -13,7 +13,7 @@ export function TitleSpots({ title }: { title: Title }): ReactElement {
   const format = useFormat();
   const spots = spotsOf(title);
   const related = relatedTitles(title);
-  const drawn = useGradualCount(spots.length + 1, 0);
+  const drawn = useGradualCount(spots.length + 1);
 
   return (
     <>

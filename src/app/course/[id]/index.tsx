@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CourseScreen } from '@/components/course/course-screen';
-import { MissingScreen } from '@/components/frame/dead-ends';
-import { useCourse } from '@/hooks/use-course';
+import { CourseById } from '@/components/course/course-screen';
 
 export default function CourseRoute(): ReactElement {
-  const { course, saved } = useCourse(useLocalSearchParams<{ id: string }>().id);
-  return course ? <CourseScreen course={course} saved={saved} /> : <MissingScreen />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // The router reuses a screen that was drawn ahead, even when another course is opened.
+  return <CourseById key={id} id={id} />;
 }
