@@ -17,7 +17,13 @@ function failureOf(error: unknown): Failure {
 }
 
 export function createHttpPlanner(baseURL: string | undefined): PlannerApi {
-  const client = create({ baseURL, timeout: ANSWER_TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
+  const client = create({
+    baseURL,
+    timeout: ANSWER_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    // The backend sets no cookie. In a browser, each request would otherwise wait for one to be looked up.
+    withXSRFToken: false,
+  });
 
   async function ask<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
     if (!baseURL) throw new ApiError({ kind: 'notConfigured' });

@@ -8,6 +8,7 @@ import Route from 'lucide-react-native/icons/route';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FrozenBehind } from '@/components/ui/frozen-behind';
 import { Glass } from '@/components/ui/glass';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
@@ -56,8 +57,7 @@ const TabBar = memo(function TabBar(): ReactElement {
   );
 });
 
-/** The four tabs, under a floating pill. */
-export function FloatingTabs(): ReactElement {
+function TabsAndBar(): ReactElement {
   // NavigationContent keeps its identity while the state inside it changes, so its element must not be reused.
   'use no memo';
   const { NavigationContent } = useTabsWithTriggers({ triggers: TRIGGERS });
@@ -66,5 +66,15 @@ export function FloatingTabs(): ReactElement {
       <TabSlot style={{ flex: 1 }} />
       <TabBar />
     </NavigationContent>
+  );
+}
+
+/** The four tabs, under a floating pill. */
+export function FloatingTabs(): ReactElement {
+  return (
+    // The router would work out every tab's route again at each step between the screens above.
+    <FrozenBehind>
+      <TabsAndBar />
+    </FrozenBehind>
   );
 }

@@ -1,8 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
 import { useDeferredValue, type ReactElement, type Ref } from 'react';
-import { Freeze } from 'react-freeze';
-import { Platform } from 'react-native';
+import { FrozenBehind } from './frozen-behind';
 
 /** How far beyond the screen rows are drawn. This is FlashList's figure on a phone; in a browser it would be double. */
 const DRAW_DISTANCE = 250;
@@ -14,18 +12,17 @@ type Props<T> = FlashListProps<T> & { ref?: Ref<FlashListRef<T>> };
 
 /** A long list, of which only the rows near the screen are drawn. */
 export function List<T extends { id: string }>(props: Props<T>): ReactElement {
-  const focused = useIsFocused();
   // The first frame holds only the rows in view.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
-    // In a browser, a screen behind another has no size. Its list would find every row 0 px high, and draw them all.
-    <Freeze freeze={Platform.OS === 'web' && !focused}>
+    // A hidden list would find every row 0 px high, and draw them all.
+    <FrozenBehind>
       <FlashList
         keyExtractor={idOf}
         drawDistance={drawDistance}
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         {...props}
       />
-    </Freeze>
+    </FrozenBehind>
   );
 }
